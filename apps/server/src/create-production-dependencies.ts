@@ -1,0 +1,24 @@
+import { createDirectoryFileStore } from './adapters/directory-file-store.ts';
+import { createExpoPushSender } from './adapters/expo-push-sender.ts';
+import { createPostHogAnalytics } from './adapters/posthog-analytics.ts';
+import { createSentryErrorReporter } from './adapters/sentry-error-reporter.ts';
+import { createSmtpMailer } from './adapters/smtp-mailer.ts';
+import { createSystemClock } from './adapters/system-clock.ts';
+import type { Config } from './config.ts';
+import { createDatabase } from './database/database.ts';
+import type { Dependencies } from './dependencies.ts';
+import { createLogger } from './logging/create-logger.ts';
+
+export function createProductionDependencies(config: Config, databaseTimeoutSeconds?: number): Dependencies {
+  return {
+    config,
+    database: createDatabase(config.DATABASE_URL, { timeoutSeconds: databaseTimeoutSeconds }),
+    clock: createSystemClock(),
+    logger: createLogger(config.LOG_LEVEL),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    fileStore: createDirectoryFileStore(config.FILE_DIRECTORY),
+    pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
+    errorReporter: createSentryErrorReporter(config.SENTRY_DSN),
+    analytics: createPostHogAnalytics(config.POSTHOG_KEY, config.POSTHOG_HOST),
+  };
+}

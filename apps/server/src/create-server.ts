@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { fastify, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Dependencies } from './dependencies.ts';
+import { ApiError } from './http/api-error.ts';
+import type { ApiServer } from './http/api-server.ts';
+import { registerAuthentication } from './http/authentication.ts';
+import { compileValidator } from './http/compile-validator.ts';
+import { createErrorHandler } from './http/error-handler.ts';
+import { registerOpenApi } from './http/register-openapi.ts';
+import { registerRoutes } from './register-routes.ts';
+
+const MAX_BODY_BYTES = 128 * 1024;
+
+/** Routes load when the server starts, so a plugin that the caller registers before then applies to them. */
+export function createServer(dependencies: Dependencies): ApiServer {
+  const handleError = createErrorHandler(dependencies.errorReporter);
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const server = fastify({
+    loggerInstance,
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: dependencies.config.TRUSTED_PROXIES,
+    frameworkErrors: handleError,
+    // A signed token in a path is longer than the default of 100 characters.
+    routerOptions: { maxParamLength: 2000 },
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(compileValidator);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `no ${request.method} route matches the path`);
+  });
+
+  server.register(async (api: ApiServer) => {
+    registerAuthentication(api, dependencies);
+    await registerOpenApi(api);
+    registerRoutes(api, dependencies);
+  });
+  return server;
+}

@@ -1,0 +1,63 @@
+import {
+  applicationInputSchema,
+  applicationQuerySchema,
+  applicationSchema,
+  applicationSummarySchema,
+  statusUpdateSchema,
+} from '@fach/domain/applications/application-schemas';
+import { idParamsSchema } from '@fach/domain/ids/id-schemas';
+import { createPageSchema } from '@fach/domain/pagination/page-schemas';
+import type { Dependencies } from '../../dependencies.ts';
+import type { ApiServer } from '../../http/api-server.ts';
+import { getUser } from '../../http/authentication.ts';
+import { requireOwnOffer } from '../offers/offer-queries.ts';
+import { getApplication, listApplications } from './application-queries.ts';
+import { changeApplicationStatus } from './change-application-status.ts';
+import { submitApplication } from './submit-application.ts';
+
+const applicationPageSchema = createPageSchema(applicationSummarySchema);
+
+export function registerApplicationRoutes(server: ApiServer, dependencies: Dependencies): void {
+  server.post('/applications', {
+    config: { access: 'tradesperson' },
+    schema: { body: applicationInputSchema, response: { 201: applicationSchema } },
+    handler: async (request, reply) => {
+      const user = getUser(request);
+      const applicationId = await submitApplication(dependencies, user.id, request.body);
+      return reply.code(201).send(await getApplication(dependencies, user, applicationId));
+    },
+  });
+
+  server.get('/applications', {
+    config: { access: 'authenticated' },
+    schema: { querystring: applicationQuerySchema, response: { 200: applicationPageSchema } },
+    handler: (request) => listApplications(dependencies, getUser(request), request.query),
+  });
+
+  server.get('/offers/:id/applications', {
+    config: { access: 'company' },
+    schema: { params: idParamsSchema, querystring: applicationQuerySchema, response: { 200: applicationPageSchema } },
+    handler: async (request) => {
+      const company = getUser(request);
+      await requireOwnOffer(dependencies.database, company.id, request.params.id);
+      return listApplications(dependencies, company, { ...request.query, offerId: request.params.id });
+    },
+  });
+
+  server.get('/applications/:id', {
+    config: { access: 'authenticated' },
+    schema: { params: idParamsSchema, response: { 200: applicationSchema } },
+    handler: (request) => getApplication(dependencies, getUser(request), request.params.id),
+  });
+
+  server.patch('/applications/:id', {
+    config: { access: 'authenticated' },
+    schema: { params: idParamsSchema, body: statusUpdateSchema, response: { 200: applicationSchema } },
+    handler: async (request) => {
+      const user = getUser(request);
+      const applicationId = request.params.id;
+      await changeApplicationStatus(dependencies, { applicationId, user, toStatus: request.body.status });
+      return getApplication(dependencies, user, applicationId);
+    },
+  });
+}

@@ -1,0 +1,23 @@
+import { companyProfileInputSchema, companyProfileSchema } from '@fach/domain/companies/company-schemas';
+import type { Dependencies } from '../../dependencies.ts';
+import type { ApiServer } from '../../http/api-server.ts';
+import { getUser } from '../../http/authentication.ts';
+import { getCompanyProfile, saveCompanyProfile } from './company-queries.ts';
+
+export function registerCompanyRoutes(server: ApiServer, dependencies: Dependencies): void {
+  server.get('/me/company-profile', {
+    config: { access: 'company' },
+    schema: { response: { 200: companyProfileSchema } },
+    handler: (request) => getCompanyProfile(dependencies, getUser(request).id),
+  });
+
+  server.put('/me/company-profile', {
+    config: { access: 'company' },
+    schema: { body: companyProfileInputSchema, response: { 200: companyProfileSchema } },
+    handler: async (request) => {
+      const companyId = getUser(request).id;
+      await saveCompanyProfile(dependencies.database, companyId, request.body);
+      return getCompanyProfile(dependencies, companyId);
+    },
+  });
+}

@@ -1,0 +1,16 @@
+import type { Timestamp } from '../../database/column-types.ts';
+
+export interface CompanyTables {
+  companyProfiles: {
+    userId: string;
+    name: string;
+    taxId: string | null;
+    description: string;
+    region: string;
+    city: string;
+    logoKey: string | null;
+    contactEmail: string;
+    contactPhone: string | null;
+    verifiedAt: Timestamp | null;
+  };
+}

@@ -1,0 +1,10 @@
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import { isSuspended } from '../accounts/is-suspended.ts';
+import { isBlocked } from '../blocks/is-blocked.ts';
+
+/** `viewerId` is undefined for a visitor. The enclosing query must select from `offers`. */
+export function canViewOffer(viewerId: Expression<string> | string | undefined): RawBuilder<boolean> {
+  const companyId = sql.ref<string>('offers.companyId');
+  const isCompanyBlocked = viewerId === undefined ? sql.lit(false) : isBlocked(viewerId, companyId);
+  return sql`(not ${isSuspended(companyId)} and not ${isCompanyBlocked})`;
+}

@@ -1,0 +1,20 @@
+import type { OfferInput } from '@fach/domain/offers/offer-schemas';
+import type { Dependencies } from '../../dependencies.ts';
+import { lockOwnOffer } from './offer-queries.ts';
+import { toOfferColumns } from './to-offer-columns.ts';
+
+export async function editOffer(
+  { database, clock }: Dependencies,
+  companyId: string,
+  offerId: string,
+  input: OfferInput,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await lockOwnOffer(transaction, companyId, offerId);
+    await transaction
+      .updateTable('offers')
+      .set({ ...toOfferColumns(input), updatedAt: clock.getNow() })
+      .where('id', '=', offerId)
+      .execute();
+  });
+}

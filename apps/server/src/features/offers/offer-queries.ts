@@ -1,0 +1,90 @@
+import type { Offer, OfferSummary, OwnOfferQuery, OwnOfferSummary } from '@fach/domain/offers/offer-schemas';
+import type { Page } from '@fach/domain/pagination/page-schemas';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
+import type { QueryContext } from '../../dependencies.ts';
+import { createNotFoundError } from '../../http/api-error.ts';
+import { fetchPage } from '../../http/pagination.ts';
+import type { Viewer } from '../accounts/viewer.ts';
+import { selectCompanySummary } from '../companies/company-queries.ts';
+import { canViewOffer } from './can-view-offer.ts';
+
+/** Selects the open and closed offers that `viewer` may see; `viewer` is null for a visitor. */
+export function selectOfferSummaries(
+  context: QueryContext,
+  viewer: Viewer | null,
+): SelectQueryBuilder<Tables, 'offers', OfferSummary> {
+  return context.database
+    .selectFrom('offers')
+    .select([
+      'offers.id',
+      'offers.title',
+      'offers.trade',
+      'offers.type',
+      'offers.region',
+      'offers.city',
+      'offers.payText',
+      'offers.status',
+      'offers.publishedAt',
+      selectCompanySummary(context, sql.ref('offers.companyId')).as('company'),
+    ])
+    .where(canViewOffer(viewer?.id));
+}
+
+export function getOffer(context: QueryContext, viewer: Viewer | null, offerId: string): Promise<Offer> {
+  const viewerApplication = context.database
+    .selectFrom('applications')
+    .select(['applications.id', 'applications.status'])
+    .where('offerId', '=', offerId)
+    .where('tradespersonId', '=', viewer?.id ?? null);
+
+  return selectOfferSummaries(context, viewer)
+    .select(['description', 'requirements', 'startDate', 'createdAt', 'updatedAt', 'closedAt'])
+    .select(jsonObjectFrom(viewerApplication).as('application'))
+    .where('offers.id', '=', offerId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
+}
+
+export function listOwnOffers(
+  context: QueryContext,
+  company: Viewer,
+  { status, cursor }: OwnOfferQuery,
+): Promise<Page<OwnOfferSummary>> {
+  let query = selectOfferSummaries(context, company)
+    .select(sql<number>`(select count(*)::integer from applications where offer_id = offers.id)`.as('applicantCount'))
+    .where('offers.companyId', '=', company.id);
+  if (status) {
+    query = query.where('offers.status', '=', status);
+  }
+  return fetchPage(query, {
+    cursor,
+    sortColumns: ['offers.publishedAt', 'offers.id'],
+    getSortKey: (offer) => [offer.publishedAt, offer.id],
+  });
+}
+
+/** Locks an offer of `companyId` until `transaction` ends. Another company's offer is not found. */
+export function lockOwnOffer(
+  transaction: Database,
+  companyId: string,
+  offerId: string,
+): Promise<Selectable<Tables['offers']>> {
+  return transaction
+    .selectFrom('offers')
+    .selectAll()
+    .where('id', '=', offerId)
+    .where('companyId', '=', companyId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
+}
+
+export async function requireOwnOffer(database: Database, companyId: string, offerId: string): Promise<void> {
+  await database
+    .selectFrom('offers')
+    .select('id')
+    .where('id', '=', offerId)
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
+}

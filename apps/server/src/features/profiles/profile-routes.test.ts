@@ -1,0 +1,71 @@
+import { expect, it } from 'vitest';
+import { createUser } from '../../../test/factories/account-factories.ts';
+import { createTradesperson } from '../../../test/factories/profile-factories.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+
+const server = await setUpTestServer();
+const PROFILE_PATH = '/me/tradesperson-profile';
+
+async function patchNewProfile(update) {
+  const { client } = await createUser(server, { role: 'tradesperson' });
+  return (await client.patch(PROFILE_PATH, update)).body;
+}
+
+it('starts hidden, with every required field missing', async () => {
+  const { client } = await createUser(server, { role: 'tradesperson' });
+
+  expect((await client.get(PROFILE_PATH)).body).toMatchObject({
+    visibleInSearch: false,
+    missingFields: ['displayName', 'trades', 'region', 'city', 'availability'],
+  });
+});
+
+it('keeps the fields that an update omits', async () => {
+  const { client, profile } = await createTradesperson(server, { phone: '+48600123456' });
+
+  const response = await client.patch(PROFILE_PATH, { headline: ' TIG welder ' });
+
+  expect(response.body).toEqual({ ...profile, headline: 'TIG welder' });
+});
+
+it('names the limit for a sixth trade', async () => {
+  const body = await patchNewProfile({ trades: ['welder', 'fitter', 'painter', 'roofer', 'tiler', 'plumber'] });
+
+  expect(body.errors).toEqual([{ path: 'trades', code: 'too_many', limit: 5 }]);
+});
+
+it.each([
+  ['+48 600 123 456', '+48600123456'],
+  ['0048-600-123-456', '+48600123456'],
+  ['(+48) 600 123 456', '+48600123456'],
+  ['+49 0151/23456789', '+4915123456789'],
+  [' ', null],
+])('stores the phone number "%s" as %s', async (phone, expectedPhone) => {
+  expect((await patchNewProfile({ phone })).phone).toBe(expectedPhone);
+});
+
+it.each([
+  ['600 123 456', 'missing_calling_code'],
+  ['+48 600', 'invalid_phone'],
+])('refuses the phone number "%s" with %s', async (phone, code) => {
+  expect((await patchNewProfile({ phone })).errors).toEqual([{ path: 'phone', code }]);
+});
+
+it.each([
+  [null, 'required'],
+  ['2020-01-01', 'date_in_past'],
+])('refuses available_from with the date %s', async (availableFrom, code) => {
+  const body = await patchNewProfile({ availability: 'available_from', availableFrom });
+
+  expect(body.errors).toEqual([{ path: 'availableFrom', code }]);
+});
+
+it('reads as available now once availableFrom has passed', async () => {
+  server.clock.setNow('2030-01-10T12:00:00Z');
+  const { client } = await createTradesperson(server, { availability: 'available_from', availableFrom: '2030-01-15' });
+  server.clock.advanceTime({ days: 6 });
+
+  const response = await client.patch(PROFILE_PATH, { headline: 'TIG welder' });
+
+  expect(response.body).toMatchObject({ availability: 'available_now', availableFrom: null });
+});

@@ -1,0 +1,25 @@
+import type { Availability } from '@fach/domain/profiles/availability';
+import type { Generated } from 'kysely';
+import type { Timestamp } from '../../database/column-types.ts';
+
+export interface ProfileTables {
+  tradespersonProfiles: {
+    userId: string;
+    displayName: string | null;
+    headline: Generated<string>;
+    trades: Generated<string[]>;
+    skills: Generated<string[]>;
+    region: string | null;
+    city: string | null;
+    /** `normalizeSearchText(city)`. */
+    cityKey: string | null;
+    availability: Availability | null;
+    availableFrom: string | null;
+    phone: string | null;
+    visibleInSearch: Generated<boolean>;
+    verifiedCompaniesOnly: Generated<boolean>;
+    /** Whether `getMissingProfileFields` returned no field at the last update. */
+    isComplete: Generated<boolean>;
+    createdAt: Timestamp;
+  };
+}

@@ -1,0 +1,53 @@
+import { timestampSchema } from '@fach/domain/dates/dates';
+import { idSchema } from '@fach/domain/ids/id-schemas';
+import { type Page, PAGE_SIZE } from '@fach/domain/pagination/page-schemas';
+import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
+import { z } from 'zod';
+import { createFieldError } from './api-error.ts';
+
+const sortKeySchema = z.tuple([timestampSchema.refine((timestamp) => Date.parse(timestamp) >= 0), idSchema]);
+export type SortKey = [timestamp: string, id: string];
+
+export function encodeCursor(sortKey: SortKey): string {
+  return Buffer.from(sortKey.join(' ')).toString('base64url');
+}
+
+export function decodeCursor(cursor: string): SortKey {
+  const result = sortKeySchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '));
+  if (!result.success) {
+    throw createFieldError('cursor', 'invalid');
+  }
+  return result.data;
+}
+
+/** `rows` has up to PAGE_SIZE + 1 elements; the extra one shows that another page follows. */
+export function toPage<Row>(rows: Row[], getSortKey: (row: Row) => SortKey): Page<Row> {
+  const items = rows.slice(0, PAGE_SIZE);
+  const lastItem = items.at(-1);
+  return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? encodeCursor(getSortKey(lastItem)) : null };
+}
+
+interface PageOptions<Column, Row> {
+  cursor: string | undefined;
+  sortColumns: [timestamp: Column, id: Column];
+  getSortKey: (row: Row) => SortKey;
+}
+
+/** Returns one page of `query`, newest first. The cursor holds the last sort key, so inserts shift no page boundary. */
+export async function fetchPage<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  { cursor, sortColumns, getSortKey }: PageOptions<StringReference<Tables, Table>, Row>,
+): Promise<Page<Row>> {
+  const [timestampColumn, idColumn] = sortColumns;
+  let pageQuery = query
+    .orderBy(timestampColumn, 'desc')
+    .orderBy(idColumn, 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1));
+  if (cursor !== undefined) {
+    const [timestamp, id] = decodeCursor(cursor);
+    pageQuery = pageQuery.where(
+      sql<boolean>`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) < (${timestamp}, ${id})`,
+    );
+  }
+  return toPage<Row>(await pageQuery.execute(), getSortKey);
+}

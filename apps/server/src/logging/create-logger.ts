@@ -1,0 +1,12 @@
+import type { FastifyRequest } from 'fastify';
+import { type DestinationStream, type Logger, pino } from 'pino';
+import { serializeError } from './serialize-error.ts';
+
+/** Logs a request's route pattern and not its URL, which can contain a signed token or search text. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
+}

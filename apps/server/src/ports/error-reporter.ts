@@ -1,0 +1,10 @@
+export interface ErrorContext {
+  userId?: string;
+  taskName?: string;
+}
+
+export interface ErrorReporter {
+  /** Returns at once and never throws; a report that cannot be delivered is dropped. */
+  reportError: (error: unknown, context: ErrorContext) => void;
+  flushReports: () => Promise<void>;
+}

@@ -1,0 +1,16 @@
+import { configSchema } from './config.ts';
+import { createProductionDependencies } from './create-production-dependencies.ts';
+import { createWorker } from './create-worker.ts';
+import { closeDependencies } from './dependencies.ts';
+import { readEnvironment } from './read-environment.ts';
+import { waitForShutdownSignal } from './wait-for-shutdown-signal.ts';
+
+// A job may process many rows in one statement, and no user waits for it.
+const DATABASE_TIMEOUT_SECONDS = 60;
+
+const dependencies = createProductionDependencies(readEnvironment(configSchema), DATABASE_TIMEOUT_SECONDS);
+const worker = await createWorker(dependencies);
+
+await waitForShutdownSignal();
+await worker.stop();
+await closeDependencies(dependencies);

@@ -1,0 +1,1 @@
+export { createTemplateDatabase as setup, dropTemplateDatabase as teardown } from './template-database.ts';

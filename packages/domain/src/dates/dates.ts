@@ -1,0 +1,18 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+
+/** Poland, Germany and Austria share this zone's offset. */
+export const MARKET_TIME_ZONE = 'Europe/Warsaw';
+
+const MIN_DATE = '1900-01-01';
+const MAX_DATE = '2199-12-31';
+
+/** A calendar date, `YYYY-MM-DD`. Such strings sort chronologically and never pass through a time zone. */
+export const dateSchema = z.iso.date().refine((date) => date >= MIN_DATE && date <= MAX_DATE);
+
+export const timestampSchema = z.iso.datetime();
+
+/** Returns the calendar date of `now` in MARKET_TIME_ZONE. */
+export function getToday(now: Date): string {
+  return DateTime.fromJSDate(now, { zone: MARKET_TIME_ZONE }).toFormat('yyyy-MM-dd');
+}
