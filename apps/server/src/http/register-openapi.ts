@@ -1,5 +1,5 @@
-import fastifySwagger from '@fastify/swagger';
 import { problemDetailsSchema } from '@fach/domain/errors/problem-details';
+import fastifySwagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ApiServer } from './api-server.ts';
 import type { Access } from './authentication.ts';

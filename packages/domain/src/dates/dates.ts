@@ -4,6 +4,7 @@ import { z } from 'zod';
 /** Poland, Germany and Austria share this zone's offset. */
 export const MARKET_TIME_ZONE = 'Europe/Warsaw';
 
+const MILLISECONDS_PER_DAY = 86_400_000;
 const MIN_DATE = '1900-01-01';
 const MAX_DATE = '2199-12-31';
 
@@ -14,5 +15,10 @@ export const timestampSchema = z.iso.datetime();
 
 /** Returns the calendar date of `now` in MARKET_TIME_ZONE. */
 export function getToday(now: Date): string {
-  return DateTime.fromJSDate(now, { zone: MARKET_TIME_ZONE }).toFormat('yyyy-MM-dd');
+  return DateTime.fromJSDate(now, { zone: MARKET_TIME_ZONE }).toFormat('yyyy-MM-dd', { locale: 'en' });
+}
+
+/** Negative if `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }

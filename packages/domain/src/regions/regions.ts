@@ -34,3 +34,8 @@ export function getRegionLabel(regionCode: string, locale: Locale): string {
 export function getCountryLabel(country: Country, locale: Locale): string {
   return COUNTRY_LABELS[country][locale];
 }
+
+export function formatLocation({ city, region }: { city: string; region: string }, locale: Locale): string {
+  const regionLabel = getRegionLabel(region, locale);
+  return city === regionLabel ? city : `${city}, ${regionLabel}`;
+}

@@ -1,0 +1,9 @@
+import { createDeviceDependencies } from './src/adapters/create-device-dependencies.ts';
+import { registerApp } from './src/register-app.tsx';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
+}
+
+registerApp(createDeviceDependencies(apiUrl));

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking } from 'react-native';
+import type { Dependencies } from '../ports/dependencies.ts';
+import { createExpoSecureStore } from './expo-secure-store.ts';
+import { NativeDatePicker } from './native-date-picker.tsx';
+import { createNativeDialogs } from './native-dialogs.ts';
+import { createNetInfoNetwork } from './netinfo-network.ts';
+
+/** The adapters that work both in a native build and in Expo Go. */
+export function createDeviceDependencies(apiUrl: string): Dependencies {
+  void SplashScreen.preventAutoHideAsync();
+  return {
+    apiUrl,
+    fetch,
+    network: createNetInfoNetwork(),
+    storage: AsyncStorage,
+    secureStore: createExpoSecureStore(),
+    getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    generateUuid: randomUUID,
+    openUrl: (url) => Linking.openURL(url),
+    hideSplashScreen: SplashScreen.hide,
+    dialogs: createNativeDialogs(),
+    DatePicker: NativeDatePicker,
+  };
+}

@@ -1,0 +1,1 @@
+export { CompanyTabLayout as default } from '../../navigation/tab-layouts.tsx';

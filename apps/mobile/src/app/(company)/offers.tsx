@@ -1,0 +1,1 @@
+export { OwnOffersScreen as default } from '../../features/offers/own-offers-screen.tsx';

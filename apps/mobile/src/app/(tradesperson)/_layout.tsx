@@ -1,0 +1,1 @@
+export { TradespersonTabLayout as default } from '../../navigation/tab-layouts.tsx';

@@ -1,0 +1,1 @@
+export { CompanyFormScreen as default } from '../../features/companies/company-form-screen.tsx';

@@ -1,0 +1,1 @@
+export { EditOfferScreen as default } from '../../../features/offers/edit-offer-screen.tsx';

@@ -1,0 +1,1 @@
+export { NewOfferScreen as default } from '../../features/offers/new-offer-screen.tsx';

@@ -1,0 +1,45 @@
+import type { OfferSummary } from '@fach/domain/offers/offer-schemas';
+import { useRouter } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button.tsx';
+import { Row } from '../../ui/layout.tsx';
+
+interface ApplyButtonProps {
+  offer: OfferSummary;
+  /** The user's application to the offer. */
+  applicationId: string | undefined;
+}
+
+export function ApplyButton({ offer, applicationId }: ApplyButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  function openApplySheet(): void {
+    router.navigate(`/offers/${offer.id}/apply`);
+  }
+
+  if (applicationId) {
+    return (
+      <Row isWrapping>
+        <Button isFlexible icon={Check} label={t('applications.applied')} disabled onPress={openApplySheet} />
+        <Button
+          isFlexible
+          variant="primary"
+          label={t('applications.viewStatus')}
+          onPress={() => router.navigate(`/applications/${applicationId}`)}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Button
+      variant="accent"
+      label={t('applications.apply')}
+      disabled={offer.status === 'closed'}
+      requiresConnection
+      onPress={openApplySheet}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { type CompanyProfile, companyProfileInputSchema } from '@fach/domain/companies/company-schemas';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormLoader } from '../../ui/forms/form-loader.tsx';
+import { FormScreen } from '../../ui/forms/form-screen.tsx';
+import { PhoneField } from '../../ui/forms/phone-field.tsx';
+import { PickerField } from '../../ui/forms/picker-field.tsx';
+import { EMAIL_INPUT_PROPS, TextField } from '../../ui/forms/text-field.tsx';
+import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { Notice } from '../../ui/notice.tsx';
+import { Section } from '../../ui/section.tsx';
+import { useRegionOptions } from '../regions/use-region-options.ts';
+import { useSession } from '../sign-in/use-session.ts';
+import { useCompanyProfileQuery, useSaveCompanyProfileMutation } from './company-queries.ts';
+
+const EMPTY_PROFILE = { name: '', taxId: '', description: '', region: '', city: '', contactPhone: '' };
+
+function CompanyForm({ profile }: { profile: CompanyProfile | null }): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const regionOptions = useRegionOptions();
+  const saveProfile = useSaveCompanyProfileMutation();
+  const form = useSchemaForm(
+    companyProfileInputSchema,
+    profile ?? { ...EMPTY_PROFILE, contactEmail: session?.user.email },
+  );
+  const { control } = form;
+  const region = useWatch({ control, name: 'region' });
+
+  return (
+    <FormScreen
+      title={t('companies.edit')}
+      submitLabel={t('common.save')}
+      form={form}
+      onSubmit={saveProfile.mutateAsync}
+    >
+      <Section title={t('companies.about')}>
+        <TextField
+          control={control}
+          name="name"
+          label={t('companies.fields.name')}
+          autoComplete="organization"
+          autoCapitalize="words"
+        />
+        <PickerField control={control} name="region" label={t('common.region')} options={regionOptions} />
+        <TextField
+          control={control}
+          name="city"
+          label={t('common.city')}
+          autoCapitalize="words"
+          autoComplete="postal-address-locality"
+        />
+        <TextField
+          control={control}
+          name="taxId"
+          label={t('companies.fields.taxId')}
+          isOptional
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="description"
+          label={t('companies.fields.description')}
+          isOptional
+          multiline
+        />
+      </Section>
+      <Section title={t('common.contact')}>
+        <Notice message={t('companies.contactVisibility')} />
+        <TextField
+          {...EMAIL_INPUT_PROPS}
+          control={control}
+          name="contactEmail"
+          label={t('companies.fields.contactEmail')}
+        />
+        <PhoneField
+          control={control}
+          name="contactPhone"
+          label={t('companies.fields.contactPhone')}
+          region={region}
+          isOptional
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function CompanyFormScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormLoader title={t('companies.edit')} query={useCompanyProfileQuery()}>
+      {(profile) => <CompanyForm profile={profile} />}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,33 @@
+import type { CompanyProfile, CompanyProfileInput } from '@fach/domain/companies/company-schemas';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { hasErrorCode } from '../../api/api-errors.ts';
+import { invalidateResources } from '../../api/query-cache.ts';
+import { useApiQuery } from '../../api/use-api-query.ts';
+import { useServices } from '../../services/services.ts';
+
+const PROFILE_PATH = '/me/company-profile';
+const PROFILE_QUERY_KEY = ['companies', 'detail', 'own'] as const;
+
+/** The data is `null` until the company has saved its profile. */
+export function useCompanyProfileQuery(): UseQueryResult<CompanyProfile | null> {
+  const { api } = useServices();
+  return useApiQuery({
+    queryKey: PROFILE_QUERY_KEY,
+    queryFn: () =>
+      api.get<CompanyProfile>(PROFILE_PATH).catch((error: unknown) => {
+        if (hasErrorCode(error, 'not_found')) return null;
+        throw error;
+      }),
+  });
+}
+
+export function useSaveCompanyProfileMutation(): UseMutationResult<CompanyProfile, Error, CompanyProfileInput> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (input) => api.put<CompanyProfile>(PROFILE_PATH, input),
+    onSuccess: (profile) => {
+      queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+      invalidateResources(queryClient, 'offers');
+    },
+  });
+}

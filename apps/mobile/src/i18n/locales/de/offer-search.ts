@@ -1,0 +1,3 @@
+export const offerSearch = {
+  empty: 'Keine Angebote passen zu diesen Filtern',
+};

@@ -1,0 +1,3 @@
+export const offerSearch = {
+  empty: 'No offers match these filters',
+};

@@ -1,0 +1,26 @@
+export const signIn = {
+  welcome: {
+    title: 'Good work for skilled hands',
+    findTitle: 'Work nearby and across the border',
+    findText: 'Poland, Germany and Austria',
+    showTitle: 'Show what you can do',
+    showText: 'One profile, read in three languages',
+    followTitle: 'Know where you stand',
+    followText: 'Every step, from application to decision',
+  },
+  start: 'Sign in or register',
+  title: 'Sign in',
+  email: 'Email address',
+  emailIntroduction: 'We will email you a code, so you need no password. If you are new, this creates your account.',
+  sendCode: 'Send code',
+  codeTitle: 'Enter the code',
+  codeIntroduction:
+    'We sent a {{codeLength}}-digit code to {{email}}. If you cannot find it, look in your spam folder.',
+  code: 'Code',
+  submitCode: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'New code in {{seconds}} s',
+  useNewestEmail: 'We sent a new code. Use the one in the newest email.',
+  changeEmail: 'Use another address',
+  signOut: 'Sign out',
+};

@@ -1,0 +1,3 @@
+export const offerSearch = {
+  empty: 'Brak ofert pasujących do tych filtrów',
+};

@@ -1,0 +1,31 @@
+import { type ComponentType, createContext, use } from 'react';
+import type { DatePickerProps } from './date-picker.ts';
+import type { Dialogs } from './dialogs.ts';
+import type { KeyValueStore, SecureStore } from './key-value-store.ts';
+import type { Network } from './network.ts';
+
+/** What an entry point creates and passes to `registerApp`. */
+export interface Dependencies {
+  apiUrl: string;
+  fetch: (url: string, options: RequestInit) => Promise<Response>;
+  network: Network;
+  storage: KeyValueStore;
+  secureStore: SecureStore;
+  /** Returns the device's BCP 47 language tags in order of preference. */
+  getLanguageTags: () => string[];
+  generateUuid: () => string;
+  openUrl: (url: string) => Promise<unknown>;
+  hideSplashScreen: () => void;
+  dialogs: Dialogs;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export const DependenciesContext = createContext<Dependencies | null>(null);
+
+export function useDependencies(): Dependencies {
+  const dependencies = use(DependenciesContext);
+  if (!dependencies) {
+    throw new Error('useDependencies was called outside DependenciesContext');
+  }
+  return dependencies;
+}

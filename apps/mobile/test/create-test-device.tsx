@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { createFakeNetwork } from '@fach/fakes/phone/fake-network';
+import { createMemoryStore } from '@fach/fakes/phone/memory-store';
+import { TextInput } from 'react-native';
+
+function TestDatePicker({ onChange, onClose }) {
+  return (
+    <TextInput
+      aria-label="Date picker"
+      onChangeText={(date) => {
+        onChange(date);
+        onClose();
+      }}
+    />
+  );
+}
+
+/** The app's dependencies for one simulated phone. Rendering the app twice with one device simulates a restart. */
+export function createTestDevice(server, { languageTag = 'en-GB' } = {}) {
+  const device = {
+    apiUrl: server.url,
+    network: createFakeNetwork(),
+    storage: createMemoryStore(),
+    secureStore: createMemoryStore(),
+    getLanguageTags: () => [languageTag],
+    generateUuid: randomUUID,
+    openUrl: jest.fn(() => Promise.resolve()),
+    hideSplashScreen: jest.fn(),
+    /** Confirms by default. */
+    dialogs: { requestConfirmation: jest.fn(() => Promise.resolve(true)) },
+    DatePicker: TestDatePicker,
+
+    /** Every request so far, as `GET /offers?trade=welder`. */
+    requests: [],
+    /** Maps a request to a function that replaces it once. The function receives one that sends the real request. */
+    interceptors: new Map(),
+
+    fetch(url, options) {
+      if (!device.network.isOnline) {
+        return Promise.reject(new Error('the device is offline'));
+      }
+      const request = `${options.method} ${url.slice(server.url.length)}`;
+      const sendRequest = () => nodeRuntime.fetch(url, options);
+      const interceptor = device.interceptors.get(request);
+      device.requests.push(request);
+      device.interceptors.delete(request);
+      return interceptor ? interceptor(sendRequest) : sendRequest();
+    },
+
+    /** The server processes the next such request, and the app receives no response. */
+    dropNextResponse(request) {
+      device.interceptors.set(request, async (sendRequest) => {
+        await sendRequest();
+        throw new Error('the response was lost');
+      });
+    },
+  };
+  return device;
+}

@@ -1,0 +1,20 @@
+import '@expo/metro-runtime';
+import { createNetInfoNetwork } from '@fach/mobile/src/adapters/netinfo-network.ts';
+import { registerApp } from '@fach/mobile/src/register-app.tsx';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { BrowserDatePicker } from './browser-date-picker.tsx';
+
+registerApp({
+  // `npm run screenshots` stores the address of its own server.
+  apiUrl: localStorage.getItem('api-url') ?? `http://${location.hostname}:3000`,
+  fetch: (url, options) => fetch(url, options),
+  network: createNetInfoNetwork(),
+  storage: AsyncStorage,
+  secureStore: AsyncStorage,
+  getLanguageTags: () => [...navigator.languages],
+  generateUuid: () => crypto.randomUUID(),
+  openUrl: (url) => Promise.resolve(window.open(url)),
+  hideSplashScreen: () => undefined,
+  dialogs: { requestConfirmation: ({ title, message }) => Promise.resolve(confirm(`${title}\n\n${message}`)) },
+  DatePicker: BrowserDatePicker,
+});
