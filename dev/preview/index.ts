@@ -1,4 +1,7 @@
 import '@expo/metro-runtime';
+import { createFakeErrorReporter } from '@fach/fakes/phone/fake-error-reporter';
+import { createFakeGeolocation } from '@fach/fakes/phone/fake-geolocation';
+import { createFakePushNotifications } from '@fach/fakes/phone/fake-push-notifications';
 import { createNetInfoNetwork } from '@fach/mobile/src/adapters/netinfo-network.ts';
 import { registerApp } from '@fach/mobile/src/register-app.tsx';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -14,7 +17,11 @@ registerApp({
   getLanguageTags: () => [...navigator.languages],
   generateUuid: () => crypto.randomUUID(),
   openUrl: (url) => Promise.resolve(window.open(url)),
+  shareText: (text) => navigator.clipboard.writeText(text),
   hideSplashScreen: () => undefined,
   dialogs: { requestConfirmation: ({ title, message }) => Promise.resolve(confirm(`${title}\n\n${message}`)) },
+  pushNotifications: createFakePushNotifications(),
+  geolocation: createFakeGeolocation(),
+  errorReporter: createFakeErrorReporter(),
   DatePicker: BrowserDatePicker,
 });

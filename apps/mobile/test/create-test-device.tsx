@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeErrorReporter } from '@fach/fakes/phone/fake-error-reporter';
+import { createFakeGeolocation } from '@fach/fakes/phone/fake-geolocation';
 import { createFakeNetwork } from '@fach/fakes/phone/fake-network';
+import { createFakePushNotifications } from '@fach/fakes/phone/fake-push-notifications';
 import { createMemoryStore } from '@fach/fakes/phone/memory-store';
 import { TextInput } from 'react-native';
 
@@ -25,9 +28,13 @@ export function createTestDevice(server, { languageTag = 'en-GB' } = {}) {
     getLanguageTags: () => [languageTag],
     generateUuid: randomUUID,
     openUrl: jest.fn(() => Promise.resolve()),
+    shareText: jest.fn(() => Promise.resolve()),
     hideSplashScreen: jest.fn(),
     /** Confirms by default. */
     dialogs: { requestConfirmation: jest.fn(() => Promise.resolve(true)) },
+    pushNotifications: createFakePushNotifications(),
+    geolocation: createFakeGeolocation(),
+    errorReporter: createFakeErrorReporter(),
     DatePicker: TestDatePicker,
 
     /** Every request so far, as `GET /offers?trade=welder`. */

@@ -1,9 +1,16 @@
 import type { LocalDependencies } from '@fach/fakes/server/create-local-dependencies';
 import { createDemoApplications } from './demo-applications.ts';
+import { createDemoCandidateActivity } from './demo-candidate-activity.ts';
 import { createDemoCompanies } from './demo-companies.ts';
+import { createDemoFiles } from './demo-files.ts';
+import { createDemoJobAlerts } from './demo-job-alerts.ts';
 import { setClockHoursAgo } from './demo-marketplace.ts';
+import { createDemoMessages } from './demo-messages.ts';
 import { closeOldestDemoOffers, createDemoOffers } from './demo-offers.ts';
+import { createDemoQualifications } from './demo-qualifications.ts';
+import { createDemoSavedOffers } from './demo-saved-offers.ts';
 import { createDemoTradespeople } from './demo-tradespeople.ts';
+import { createDemoVerifications } from './demo-verifications.ts';
 
 const ACCOUNT_AGE_HOURS = 40 * 24;
 
@@ -13,7 +20,16 @@ export async function createDemoData(dependencies: LocalDependencies): Promise<v
   const companies = await createDemoCompanies(dependencies);
   const tradespeople = await createDemoTradespeople(dependencies);
   const offers = await createDemoOffers(dependencies, companies);
-  await createDemoApplications(dependencies, offers, tradespeople);
+  const applications = await createDemoApplications(dependencies, offers, tradespeople);
+
+  const marketplace = { companies, tradespeople, offers, applications };
+  await createDemoVerifications(dependencies, marketplace);
+  await createDemoCandidateActivity(dependencies, marketplace);
+  await createDemoFiles(dependencies, marketplace);
+  await createDemoQualifications(dependencies, marketplace);
+  await createDemoSavedOffers(dependencies, marketplace);
+  await createDemoJobAlerts(dependencies, marketplace);
+  await createDemoMessages(dependencies, marketplace);
   await closeOldestDemoOffers(dependencies, offers);
   setClockHoursAgo(dependencies, 0);
 }

@@ -43,6 +43,13 @@ export interface DemoApplication {
   status: ApplicationStatus;
 }
 
+export interface DemoMarketplace {
+  companies: DemoCompany[];
+  tradespeople: DemoTradesperson[];
+  offers: DemoOffer[];
+  applications: DemoApplication[];
+}
+
 /** Picks items in turn, so that the demo data is varied and the same on every machine. */
 export function pickItem<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;

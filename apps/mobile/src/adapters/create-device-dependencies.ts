@@ -2,15 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { Dependencies } from '../ports/dependencies.ts';
+import { createExpoGeolocation } from './expo-geolocation.ts';
 import { createExpoSecureStore } from './expo-secure-store.ts';
 import { NativeDatePicker } from './native-date-picker.tsx';
 import { createNativeDialogs } from './native-dialogs.ts';
 import { createNetInfoNetwork } from './netinfo-network.ts';
 
 /** The adapters that work both in a native build and in Expo Go. */
-export function createDeviceDependencies(apiUrl: string): Dependencies {
+export function createDeviceDependencies(apiUrl: string): Omit<Dependencies, 'pushNotifications' | 'errorReporter'> {
   void SplashScreen.preventAutoHideAsync();
   return {
     apiUrl,
@@ -21,6 +22,8 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     generateUuid: randomUUID,
     openUrl: (url) => Linking.openURL(url),
+    shareText: (message) => Share.share({ message }),
+    geolocation: createExpoGeolocation(),
     hideSplashScreen: SplashScreen.hide,
     dialogs: createNativeDialogs(),
     DatePicker: NativeDatePicker,

@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Building from 'lucide-react-native/icons/building';
 import Search from 'lucide-react-native/icons/search';
@@ -47,6 +48,7 @@ export function TradespersonTabLayout(): ReactNode {
     <TabLayout
       tabs={[
         { name: 'jobs', title: t('common.tabs.jobs'), icon: Search },
+        { name: 'saved', title: t('common.tabs.saved'), icon: Bookmark },
         { name: 'applications', title: t('common.tabs.applications'), icon: Send },
         { name: 'profile', title: t('common.tabs.profile'), icon: User },
       ]}
@@ -60,6 +62,8 @@ export function CompanyTabLayout(): ReactNode {
     <TabLayout
       tabs={[
         { name: 'offers', title: t('common.tabs.offers'), icon: Briefcase },
+        { name: 'search', title: t('common.tabs.search'), icon: Search },
+        { name: 'saved-candidates', title: t('common.tabs.saved'), icon: Bookmark },
         { name: 'company', title: t('common.tabs.company'), icon: Building },
       ]}
     />

@@ -1,8 +1,11 @@
 import { type ComponentType, createContext, use } from 'react';
 import type { DatePickerProps } from './date-picker.ts';
 import type { Dialogs } from './dialogs.ts';
+import type { ErrorReporter } from './error-reporter.ts';
+import type { Geolocation } from './geolocation.ts';
 import type { KeyValueStore, SecureStore } from './key-value-store.ts';
 import type { Network } from './network.ts';
+import type { PushNotifications } from './push-notifications.ts';
 
 /** What an entry point creates and passes to `registerApp`. */
 export interface Dependencies {
@@ -15,7 +18,12 @@ export interface Dependencies {
   getLanguageTags: () => string[];
   generateUuid: () => string;
   openUrl: (url: string) => Promise<unknown>;
+  /** Opens the system share sheet. */
+  shareText: (text: string) => Promise<unknown>;
   hideSplashScreen: () => void;
+  pushNotifications: PushNotifications;
+  geolocation: Geolocation;
+  errorReporter: ErrorReporter;
   dialogs: Dialogs;
   DatePicker: ComponentType<DatePickerProps>;
 }

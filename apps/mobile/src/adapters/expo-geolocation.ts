@@ -1,0 +1,6 @@
+// SKELETON
+import type { Geolocation } from '../ports/geolocation.ts';
+
+export function createExpoGeolocation(): Geolocation {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import type { PushNotifications } from '../ports/push-notifications.ts';
+
+export function createExpoPushNotifications(): PushNotifications {
+  return {};
+}

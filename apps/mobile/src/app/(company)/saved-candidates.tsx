@@ -1,0 +1,1 @@
+export { SavedCandidatesScreen as default } from '../../features/saved-candidates/saved-candidates-screen.tsx';

@@ -1,0 +1,4 @@
+// SKELETON
+export function SavedCandidatesScreen(): null {
+  return null;
+}

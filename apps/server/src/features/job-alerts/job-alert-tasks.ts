@@ -1,0 +1,4 @@
+// SKELETON
+import type { Task } from '../../jobs/task.ts';
+
+export const JOB_ALERT_TASKS: Task[] = [];

@@ -1,0 +1,4 @@
+// SKELETON
+import type { Task } from '../../jobs/task.ts';
+
+export const MODERATION_TASKS: Task[] = [];

@@ -1,0 +1,4 @@
+// SKELETON
+import type { Task } from '../../jobs/task.ts';
+
+export const PROFILE_VIEW_TASKS: Task[] = [];

@@ -1,0 +1,5 @@
+// SKELETON
+import type { Dependencies } from '../../dependencies.ts';
+import type { ApiServer } from '../../http/api-server.ts';
+
+export function registerVerificationRoutes(_server: ApiServer, _dependencies: Dependencies): void {}

@@ -1,0 +1,6 @@
+// SKELETON
+import type { ErrorReporter } from '@fach/mobile/src/ports/error-reporter.ts';
+
+export function createFakeErrorReporter(): ErrorReporter {
+  return {};
+}

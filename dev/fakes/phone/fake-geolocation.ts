@@ -1,0 +1,6 @@
+// SKELETON
+import type { Geolocation } from '@fach/mobile/src/ports/geolocation.ts';
+
+export function createFakeGeolocation(): Geolocation {
+  return {};
+}
