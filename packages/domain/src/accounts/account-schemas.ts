@@ -11,12 +11,13 @@ export const userSchema = z.object({
   email: z.string(),
   role: roleSchema.nullable(),
   locale: localeSchema,
+  analyticsConsent: z.boolean(),
   disclaimerAcceptedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
 
-export const userUpdateSchema = z.object({ locale: localeSchema }).partial();
+export const userUpdateSchema = userSchema.pick({ locale: true, analyticsConsent: true }).partial();
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
 
 export const roleChoiceSchema = z.object({ role: roleSchema, disclaimerAccepted: z.literal(true) });

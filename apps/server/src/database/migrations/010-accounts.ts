@@ -4,10 +4,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table users (
       id uuid primary key default gen_random_uuid(),
-      -- A deleted account keeps its row, without an address, for the other party's timeline.
+      -- A row without an address stands in for a deleted account in the other party's records.
       email text unique,
       role text check (role in ('tradesperson', 'company')),
       locale text not null check (locale in ('pl', 'de', 'en')),
+      analytics_consent boolean not null default false,
       disclaimer_accepted_at timestamptz(3),
       created_at timestamptz(3) not null,
       suspended_at timestamptz(3),

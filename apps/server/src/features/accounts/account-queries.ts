@@ -6,7 +6,7 @@ import { createNotFoundError } from '../../http/api-error.ts';
 export function getUserById(database: Database, userId: string): Promise<User> {
   return database
     .selectFrom('users')
-    .select(['id', 'email', 'role', 'locale', 'disclaimerAcceptedAt', 'createdAt'])
+    .select(['id', 'email', 'role', 'locale', 'analyticsConsent', 'disclaimerAcceptedAt', 'createdAt'])
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .$narrowType<{ email: NotNull }>()

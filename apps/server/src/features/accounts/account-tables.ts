@@ -6,10 +6,11 @@ import type { Timestamp } from '../../database/column-types.ts';
 export interface AccountTables {
   users: {
     id: Generated<string>;
-    /** `null` once the account is deleted. */
+    /** `null` in the tombstone row that replaces a deleted account. */
     email: string | null;
     role: Role | null;
     locale: Locale;
+    analyticsConsent: Generated<boolean>;
     disclaimerAcceptedAt: Timestamp | null;
     createdAt: Timestamp;
     suspendedAt: Timestamp | null;
