@@ -20,3 +20,18 @@ export function getNextStatuses(status: ApplicationStatus, role: Role): Applicat
 export function isPendingStatus(status: ApplicationStatus): boolean {
   return getNextStatuses(status, 'company').length > 0;
 }
+
+/** Returns the statuses from which `role` may change an application to `toStatus`. */
+export function getPreviousStatuses(toStatus: ApplicationStatus, role: Role): ApplicationStatus[] {
+  return applicationStatusSchema.options.filter((status) => getNextStatuses(status, role).includes(toStatus));
+}
+
+export const rejectionReasonSchema = z.enum([
+  'position_filled',
+  'missing_qualification',
+  'insufficient_experience',
+  'language_skills',
+  'availability',
+  'offer_closed',
+]);
+export type RejectionReason = z.infer<typeof rejectionReasonSchema>;

@@ -9,15 +9,22 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       company_id uuid not null references users,
       tradesperson_id uuid not null references users,
       cover_note text,
+      company_note text,
       status text not null check (status in ('submitted', 'shortlisted', 'accepted', 'rejected', 'withdrawn')),
+      rejection_reason text check (rejection_reason is null or status = 'rejected'),
       created_at timestamptz(3) not null,
       updated_at timestamptz(3) not null,
+      opened_at timestamptz(3),
+      responded_at timestamptz(3),
       unique (tradesperson_id, offer_id)
     );
-    create index applications_offer_index on applications (offer_id, created_at, id) include (status);
+    create index applications_offer_index on applications (offer_id, created_at, id);
+    create index applications_offer_status_index on applications (offer_id, status, created_at, id);
     create index applications_tradesperson_index on applications (tradesperson_id, created_at, id);
-    create index applications_company_index on applications (company_id, created_at, id);
+    create index applications_company_index on applications (company_id, created_at, id) include (status, responded_at);
     create index applications_access_index on applications (tradesperson_id, company_id);
+    create index applications_unanswered_index on applications (created_at) include (company_id)
+      where status = 'submitted' and responded_at is null;
 
     create table application_events (
       id bigint generated always as identity primary key,
@@ -27,6 +34,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null,
       -- No transition returns to an earlier status.
       unique (application_id, to_status)
+    );
+
+    create table application_reminders (
+      company_id uuid primary key references users,
+      reminded_at timestamptz(3) not null
     );
   `.execute(database);
 }

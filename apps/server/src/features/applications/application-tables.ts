@@ -1,4 +1,4 @@
-import type { ApplicationStatus } from '@fach/domain/applications/application-status';
+import type { ApplicationStatus, RejectionReason } from '@fach/domain/applications/application-status';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../../database/column-types.ts';
 
@@ -9,10 +9,17 @@ export interface ApplicationTables {
     companyId: string;
     tradespersonId: string;
     coverNote: string | null;
+    /** Private to the company. */
+    companyNote: string | null;
     status: ApplicationStatus;
+    rejectionReason: RejectionReason | null;
     createdAt: Timestamp;
     /** The time of the last status change. The company's access to the candidate expires relative to it. */
     updatedAt: Timestamp;
+    /** The time at which the company first requested the application. */
+    openedAt: Timestamp | null;
+    /** The time of the company's first status change or message. */
+    respondedAt: Timestamp | null;
   };
   applicationEvents: {
     /** Ascends in the order of an application's events. */
@@ -22,4 +29,6 @@ export interface ApplicationTables {
     toStatus: ApplicationStatus;
     createdAt: Timestamp;
   };
+  /** The last reminder of unanswered applications that each company received. */
+  applicationReminders: { companyId: string; remindedAt: Timestamp };
 }
