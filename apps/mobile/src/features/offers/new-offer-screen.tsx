@@ -23,7 +23,7 @@ const EMPTY_OFFER = {
   startDate: null,
 } as const;
 
-function NewOfferForm({ initialValues }: { initialValues: OfferInput }): ReactNode {
+function NewOfferForm({ initialValues }: { initialValues: Partial<OfferInput> }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { generateUuid } = useDependencies();

@@ -8,6 +8,7 @@ export interface CompanyTables {
     description: string;
     region: string;
     city: string;
+    localityId: number | null;
     logoKey: string | null;
     contactEmail: string;
     contactPhone: string | null;

@@ -1,6 +1,6 @@
 import type { Offer, OfferSummary, OwnOfferQuery, OwnOfferSummary } from '@fach/domain/offers/offer-schemas';
 import type { Page } from '@fach/domain/pagination/page-schemas';
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -9,12 +9,14 @@ import { createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { Viewer } from '../accounts/viewer.ts';
 import { selectCompanySummary } from '../companies/company-queries.ts';
+import { isOfferSaved } from '../saved-offers/is-offer-saved.ts';
 import { canViewOffer } from './can-view-offer.ts';
 
 /** Selects the open and closed offers that `viewer` may see; `viewer` is null for a visitor. */
 export function selectOfferSummaries(
   context: QueryContext,
   viewer: Viewer | null,
+  distanceKm: Expression<number | null> = sql.lit(null),
 ): SelectQueryBuilder<Tables, 'offers', OfferSummary> {
   return context.database
     .selectFrom('offers')
@@ -25,10 +27,14 @@ export function selectOfferSummaries(
       'offers.type',
       'offers.region',
       'offers.city',
+      'offers.pay',
       'offers.payText',
+      'offers.accommodation',
       'offers.status',
       'offers.publishedAt',
       selectCompanySummary(context, sql.ref('offers.companyId')).as('company'),
+      isOfferSaved(viewer).as('isSaved'),
+      sql<number | null>`${distanceKm}`.as('distanceKm'),
     ])
     .where(canViewOffer(viewer?.id));
 }
@@ -41,7 +47,8 @@ export function getOffer(context: QueryContext, viewer: Viewer | null, offerId: 
     .where('tradespersonId', '=', viewer?.id ?? null);
 
   return selectOfferSummaries(context, viewer)
-    .select(['description', 'requirements', 'startDate', 'createdAt', 'updatedAt', 'closedAt'])
+    .select(['description', 'requirements', 'startDate', 'localityId', 'workConditions'])
+    .select(['createdAt', 'updatedAt', 'closedAt', 'expiresAt', 'removedAt'])
     .select(jsonObjectFrom(viewerApplication).as('application'))
     .where('offers.id', '=', offerId)
     .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
@@ -53,6 +60,7 @@ export function listOwnOffers(
   { status, cursor }: OwnOfferQuery,
 ): Promise<Page<OwnOfferSummary>> {
   let query = selectOfferSummaries(context, company)
+    .select(['expiresAt', 'removedAt'])
     .select(sql<number>`(select count(*)::integer from applications where offer_id = offers.id)`.as('applicantCount'))
     .where('offers.companyId', '=', company.id);
   if (status) {

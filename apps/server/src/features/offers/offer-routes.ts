@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@fach/domain/ids/id-schemas';
 import {
+  closeOptionsSchema,
   newOfferSchema,
   offerInputSchema,
   offerSchema,
@@ -12,6 +13,7 @@ import type { ApiServer } from '../../http/api-server.ts';
 import { getUser } from '../../http/authentication.ts';
 import { closeOffer } from './close-offer.ts';
 import { editOffer } from './edit-offer.ts';
+import { extendOffer } from './extend-offer.ts';
 import { getOffer, listOwnOffers } from './offer-queries.ts';
 import { publishOffer } from './publish-offer.ts';
 import { reopenOffer } from './reopen-offer.ts';
@@ -43,9 +45,9 @@ export function registerOfferRoutes(server: ApiServer, dependencies: Dependencie
 
   server.post('/offers/:id/close', {
     config: { access: 'company' },
-    schema: { params: idParamsSchema, response: { 200: offerSchema } },
+    schema: { params: idParamsSchema, body: closeOptionsSchema.nullish(), response: { 200: offerSchema } },
     handler: async (request) => {
-      await closeOffer(dependencies, getUser(request).id, request.params.id);
+      await closeOffer(dependencies, getUser(request).id, request.params.id, request.body ?? undefined);
       return getOffer(dependencies, request.user, request.params.id);
     },
   });
@@ -55,6 +57,15 @@ export function registerOfferRoutes(server: ApiServer, dependencies: Dependencie
     schema: { params: idParamsSchema, response: { 200: offerSchema } },
     handler: async (request) => {
       await reopenOffer(dependencies, getUser(request).id, request.params.id);
+      return getOffer(dependencies, request.user, request.params.id);
+    },
+  });
+
+  server.post('/offers/:id/extend', {
+    config: { access: 'company' },
+    schema: { params: idParamsSchema, response: { 200: offerSchema } },
+    handler: async (request) => {
+      await extendOffer(dependencies, getUser(request).id, request.params.id);
       return getOffer(dependencies, request.user, request.params.id);
     },
   });

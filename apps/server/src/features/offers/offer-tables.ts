@@ -1,4 +1,8 @@
+import type { Currency } from '@fach/domain/offers/money';
 import type { OfferStatus, OfferType } from '@fach/domain/offers/offer-schemas';
+import type { Pay, PayBasis } from '@fach/domain/offers/pay';
+import type { Accommodation, ContractForm, WorkConditions } from '@fach/domain/offers/work-conditions';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../../database/column-types.ts';
 
 export interface OfferTables {
@@ -14,12 +18,28 @@ export interface OfferTables {
     city: string;
     /** `normalizeSearchText(city)`. */
     cityKey: string;
+    localityId: number | null;
+    pay: Pay | null;
     payText: string | null;
+    /** `getMaxHourlyPay(pay, workConditions.weeklyHours)`. */
+    maxHourlyPay: number | null;
+    payCurrency: GeneratedAlways<Currency | null>;
+    payBasis: GeneratedAlways<PayBasis | null>;
+    workConditions: WorkConditions;
+    contractForm: GeneratedAlways<ContractForm | null>;
+    accommodation: GeneratedAlways<Accommodation | null>;
+    requiredQualifications: Generated<string[]>;
+    requiredLanguages: Generated<{ language: string; level: 'basic' | 'conversational' | 'fluent' }[]>;
     startDate: string | null;
     status: OfferStatus;
     createdAt: Timestamp;
     updatedAt: Timestamp;
     publishedAt: Timestamp;
     closedAt: Timestamp | null;
+    expiresAt: Timestamp;
+    /** When the company was reminded of the current `expiresAt`. */
+    expiryRemindedAt: Timestamp | null;
+    /** When an operator removed the offer. A removed offer is always closed. */
+    removedAt: Timestamp | null;
   };
 }

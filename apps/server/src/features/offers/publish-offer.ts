@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { REQUIRED_COMPANY_FIELDS } from '@fach/domain/companies/company-schemas';
+import { getOfferExpiry } from '@fach/domain/offers/offer-expiry';
 import type { NewOffer } from '@fach/domain/offers/offer-schemas';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -41,6 +42,7 @@ export async function publishOffer(dependencies: Dependencies, companyId: string
         createdAt: now,
         updatedAt: now,
         publishedAt: now,
+        expiresAt: getOfferExpiry(now),
       })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
