@@ -1,5 +1,5 @@
 import type { Timestamp } from '../../database/column-types.ts';
 
 export interface BlockTables {
-  blocks: { blockerId: string; blockedId: string; createdAt: Timestamp };
+  blocks: { blockerId: string; blockedId: string; blockedName: string | null; createdAt: Timestamp };
 }

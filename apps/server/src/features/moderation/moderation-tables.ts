@@ -1,2 +1,20 @@
-// SKELETON
-export interface ModerationTables {}
+import type { Generated } from 'kysely';
+import type { Timestamp } from '../../database/column-types.ts';
+import type { Ground, ModerationActionType, VerificationMethod } from './moderation-schemas.ts';
+
+export interface ModerationTables {
+  operatorSessions: { id: Generated<string>; email: string; expiresAt: Timestamp };
+  moderationActions: {
+    id: Generated<string>;
+    type: ModerationActionType;
+    operatorEmail: string;
+    /** The account that the action concerns. */
+    userId: string;
+    offerId: string | null;
+    reason: string;
+    ground: Ground | null;
+    groundReference: string | null;
+    verificationMethod: VerificationMethod | null;
+    createdAt: Timestamp;
+  };
+}
