@@ -10,6 +10,8 @@ import { BrowserDatePicker } from './browser-date-picker.tsx';
 registerApp({
   // `npm run screenshots` stores the address of its own server.
   apiUrl: localStorage.getItem('api-url') ?? `http://${location.hostname}:3000`,
+  appVersion: '1.0.0',
+  storeUrl: undefined,
   fetch: (url, options) => fetch(url, options),
   network: createNetInfoNetwork(),
   storage: AsyncStorage,

@@ -22,6 +22,8 @@ function TestDatePicker({ onChange, onClose }) {
 export function createTestDevice(server, { languageTag = 'en-GB' } = {}) {
   const device = {
     apiUrl: server.url,
+    appVersion: '1.0.0',
+    storeUrl: 'https://store.example/fach',
     network: createFakeNetwork(),
     storage: createMemoryStore(),
     secureStore: createMemoryStore(),

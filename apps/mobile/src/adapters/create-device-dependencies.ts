@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { Dependencies } from '../ports/dependencies.ts';
 import { createExpoGeolocation } from './expo-geolocation.ts';
 import { createExpoSecureStore } from './expo-secure-store.ts';
@@ -15,6 +16,11 @@ export function createDeviceDependencies(apiUrl: string): Omit<Dependencies, 'pu
   void SplashScreen.preventAutoHideAsync();
   return {
     apiUrl,
+    appVersion: Constants.expoConfig?.version ?? '0.0.0',
+    storeUrl: Platform.select({
+      ios: Constants.expoConfig?.ios?.appStoreUrl,
+      android: Constants.expoConfig?.android?.playStoreUrl,
+    }),
     fetch,
     network: createNetInfoNetwork(),
     storage: AsyncStorage,

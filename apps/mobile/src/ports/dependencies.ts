@@ -10,6 +10,10 @@ import type { PushNotifications } from './push-notifications.ts';
 /** What an entry point creates and passes to `registerApp`. */
 export interface Dependencies {
   apiUrl: string;
+  /** The installed app's version, `major.minor.patch`. */
+  appVersion: string;
+  /** The app's page in this platform's store. */
+  storeUrl: string | undefined;
   fetch: (url: string, options: RequestInit) => Promise<Response>;
   network: Network;
   storage: KeyValueStore;

@@ -21,6 +21,10 @@ const fieldErrorCodeSchema = z.enum([
   'max_below_min',
   'pay_required',
   'unknown_locality',
+  'empty_file',
+  'damaged_file',
+  'too_many_pixels',
+  'cv_missing',
 ]);
 export type FieldErrorCode = z.infer<typeof fieldErrorCodeSchema>;
 

@@ -23,7 +23,7 @@ export const errors = {
     limit_reached: 'Die Höchstzahl von {{limit}} ist erreicht. Entfernen Sie zuerst einen Eintrag.',
     file_too_large: 'Die Datei ist zu groß. Erlaubt sind {{megabytes}} MB.',
     body_too_large: 'Der Text ist zu lang zum Senden. Bitte kürzen Sie ihn.',
-    unsupported_file_type: 'Dieser Dateityp wird nicht unterstützt.',
+    unsupported_file_type: 'Dieser Dateityp wird nicht unterstützt. Möglich sind JPEG und PNG, für Dokumente auch PDF.',
     profile_incomplete: 'Vervollständigen Sie zuerst Ihr Profil.',
     app_update_required: 'Aktualisieren Sie Fach, um fortzufahren.',
     rate_limited: 'Das Limit von {{limit}} ist vorerst erreicht. Versuchen Sie es in {{delay}} erneut.',
@@ -55,5 +55,9 @@ export const errors = {
     max_below_min: 'Der obere Betrag liegt unter dem unteren.',
     pay_required: 'Für eine Stelle in Österreich ist das Bruttoentgelt anzugeben.',
     unknown_locality: 'Wählen Sie einen Ort aus der Liste.',
+    empty_file: 'Diese Datei ist leer. Wählen Sie eine andere.',
+    damaged_file: 'Diese Datei ist beschädigt oder unvollständig. Speichern oder fotografieren Sie sie erneut.',
+    too_many_pixels: 'Das Bild ist zu groß. Erlaubt sind {{limit}} Megapixel.',
+    cv_missing: 'Sie haben keinen gespeicherten Lebenslauf. Erstellen Sie zuerst einen.',
   },
 };

@@ -23,7 +23,7 @@ export const errors = {
     limit_reached: 'You have reached the limit of {{limit}}. Remove one to add another.',
     file_too_large: 'The file is too large. The limit is {{megabytes}} MB.',
     body_too_large: 'The text is too long to send. Shorten it.',
-    unsupported_file_type: 'This type of file is not supported.',
+    unsupported_file_type: 'This type of file is not supported. Use JPEG or PNG, or PDF for a document.',
     profile_incomplete: 'Complete your profile first.',
     app_update_required: 'Update Fach to continue.',
     rate_limited: 'You have reached the limit of {{limit}} for now. Try again in {{delay}}.',
@@ -54,5 +54,9 @@ export const errors = {
     max_below_min: 'The upper amount is below the lower one.',
     pay_required: 'A job in Austria must state its gross pay.',
     unknown_locality: 'Choose a place from the list.',
+    empty_file: 'This file is empty. Choose another one.',
+    damaged_file: 'This file is damaged or incomplete. Save or photograph it again.',
+    too_many_pixels: 'The picture is too large. The limit is {{limit}} megapixels.',
+    cv_missing: 'You have no saved CV. Generate one first.',
   },
 };

@@ -23,7 +23,7 @@ export const errors = {
     limit_reached: 'Limit wynosi {{limit}}. Usuń jedną pozycję, aby dodać nową.',
     file_too_large: 'Plik jest za duży. Limit to {{megabytes}} MB.',
     body_too_large: 'Tekst jest za długi, aby go wysłać. Skróć go.',
-    unsupported_file_type: 'Ten typ pliku nie jest obsługiwany.',
+    unsupported_file_type: 'Ten typ pliku nie jest obsługiwany. Wybierz JPEG lub PNG, a dla dokumentu także PDF.',
     profile_incomplete: 'Najpierw uzupełnij profil.',
     app_update_required: 'Zaktualizuj Fach, aby korzystać dalej.',
     rate_limited: 'Limit ({{limit}}) jest na razie wyczerpany. Odczekaj {{delay}} i spróbuj ponownie.',
@@ -54,5 +54,9 @@ export const errors = {
     max_below_min: 'Górna kwota jest niższa od dolnej.',
     pay_required: 'Oferta pracy w Austrii musi podawać wynagrodzenie brutto.',
     unknown_locality: 'Wybierz miejscowość z listy.',
+    empty_file: 'Ten plik jest pusty. Wybierz inny.',
+    damaged_file: 'Ten plik jest uszkodzony lub niekompletny. Zapisz go albo sfotografuj ponownie.',
+    too_many_pixels: 'Zdjęcie jest za duże. Limit to {{limit}} megapikseli.',
+    cv_missing: 'Nie masz zapisanego CV. Najpierw je wygeneruj.',
   },
 };
