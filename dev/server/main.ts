@@ -13,7 +13,7 @@ const dependencies = {
 const { HOST, PORT, PUBLIC_URL } = dependencies.config;
 const server = createDevServer(dependencies);
 await server.listen({ host: HOST, port: PORT });
-const worker = await createWorker(dependencies);
+const worker = createWorker(dependencies);
 
 console.log(`
 API      ${PUBLIC_URL}

@@ -1,4 +1,4 @@
-import { createDirectoryFileStore } from './adapters/directory-file-store.ts';
+import { createFileStore } from './adapters/create-file-store.ts';
 import { createExpoPushSender } from './adapters/expo-push-sender.ts';
 import { createPostHogAnalytics } from './adapters/posthog-analytics.ts';
 import { createSentryErrorReporter } from './adapters/sentry-error-reporter.ts';
@@ -10,13 +10,15 @@ import type { Dependencies } from './dependencies.ts';
 import { createLogger } from './logging/create-logger.ts';
 
 export function createProductionDependencies(config: Config, databaseTimeoutSeconds?: number): Dependencies {
+  const connectionQueue = { length: 0 };
   return {
     config,
-    database: createDatabase(config.DATABASE_URL, { timeoutSeconds: databaseTimeoutSeconds }),
+    connectionQueue,
+    database: createDatabase(config.DATABASE_URL, { timeoutSeconds: databaseTimeoutSeconds, connectionQueue }),
     clock: createSystemClock(),
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    fileStore: createDirectoryFileStore(config.FILE_DIRECTORY),
+    fileStore: createFileStore(config),
     pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
     errorReporter: createSentryErrorReporter(config.SENTRY_DSN),
     analytics: createPostHogAnalytics(config.POSTHOG_KEY, config.POSTHOG_HOST),

@@ -2,15 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { fastify, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.ts';
+import { registerAdmissionChecks } from './http/admission-checks.ts';
 import { ApiError } from './http/api-error.ts';
 import type { ApiServer } from './http/api-server.ts';
 import { registerAuthentication } from './http/authentication.ts';
 import { compileValidator } from './http/compile-validator.ts';
 import { createErrorHandler } from './http/error-handler.ts';
+import { registerJsonResponseHook } from './http/json-response-hook.ts';
 import { registerOpenApi } from './http/register-openapi.ts';
 import { registerRoutes } from './register-routes.ts';
 
 const MAX_BODY_BYTES = 128 * 1024;
+// Enough to receive a 10 MiB upload over a weak connection.
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 
 /** Routes load when the server starts, so a plugin that the caller registers before then applies to them. */
 export function createServer(dependencies: Dependencies): ApiServer {
@@ -20,6 +24,8 @@ export function createServer(dependencies: Dependencies): ApiServer {
     loggerInstance,
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     trustProxy: dependencies.config.TRUSTED_PROXIES,
     frameworkErrors: handleError,
     // A signed token in a path is longer than the default of 100 characters.
@@ -34,6 +40,8 @@ export function createServer(dependencies: Dependencies): ApiServer {
   });
 
   server.register(async (api: ApiServer) => {
+    registerAdmissionChecks(api, dependencies);
+    registerJsonResponseHook(api);
     registerAuthentication(api, dependencies);
     await registerOpenApi(api);
     registerRoutes(api, dependencies);

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
+import type { ConnectionQueue } from './database/create-dialect.ts';
 import type { Database } from './database/database.ts';
 import type { Analytics } from './ports/analytics.ts';
 import type { Clock } from './ports/clock.ts';
@@ -17,6 +18,7 @@ export interface QueryContext {
 
 /** What an entry point creates and passes to the server and the worker. */
 export interface Dependencies extends QueryContext {
+  connectionQueue: ConnectionQueue;
   logger: Logger;
   mailer: Mailer;
   fileStore: FileStore;

@@ -9,7 +9,7 @@ import { waitForShutdownSignal } from './wait-for-shutdown-signal.ts';
 const DATABASE_TIMEOUT_SECONDS = 60;
 
 const dependencies = createProductionDependencies(readEnvironment(configSchema), DATABASE_TIMEOUT_SECONDS);
-const worker = await createWorker(dependencies);
+const worker = createWorker(dependencies);
 
 await waitForShutdownSignal();
 await worker.stop();

@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 /** Runs the production entry on a free loopback port, with exactly the variables of `environment`. */
 export async function startApiProcess(environment) {
   const child = spawn(process.execPath, [path.join(import.meta.dirname, '../src/main.ts')], {
-    env: { PORT: '0', ...environment },
+    env: { PORT: '0', SHUTDOWN_DELAY_SECONDS: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');

@@ -6,8 +6,8 @@ import { createLocalDependencies } from '@fach/fakes/server/create-local-depende
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { createServer } from '../src/create-server.ts';
-import { createRunnerOptions } from '../src/create-worker.ts';
 import { createDatabase } from '../src/database/database.ts';
+import { createRunnerOptions } from '../src/jobs/create-runner-options.ts';
 import { createLogger } from '../src/logging/create-logger.ts';
 import { TASKS } from '../src/tasks.ts';
 import { createTestClient } from './create-test-client.ts';

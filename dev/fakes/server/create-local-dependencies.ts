@@ -39,6 +39,7 @@ export function createLocalDependencies(
   return {
     config,
     database,
+    connectionQueue: { length: 0 },
     logger: createLogger(config.LOG_LEVEL),
     fileStore: createDirectoryFileStore(environment.FILE_DIRECTORY),
     clock: createFakeClock(),

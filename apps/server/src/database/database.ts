@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely } from 'kysely';
-import { PostgresJSDialect } from 'kysely-postgres-js';
 import postgres from 'postgres';
+import { type ConnectionQueue, createDialect } from './create-dialect.ts';
 import type { Tables } from './tables.ts';
 
 /** A connection pool, or a transaction on one. */
@@ -15,6 +15,7 @@ const DEFAULT_TIMEOUT_SECONDS = 3;
 interface DatabaseOptions {
   /** Limits a statement, and the wait for a connection. 0 disables both limits. */
   timeoutSeconds?: number;
+  connectionQueue?: ConnectionQueue;
 }
 
 function toIsoTimestamp(timestamp: string | Date): string {
@@ -22,7 +23,7 @@ function toIsoTimestamp(timestamp: string | Date): string {
 }
 
 export function createDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
-  const { timeoutSeconds = DEFAULT_TIMEOUT_SECONDS } = options;
+  const { timeoutSeconds = DEFAULT_TIMEOUT_SECONDS, connectionQueue = { length: 0 } } = options;
   const pool = postgres(databaseUrl, {
     connection: { statement_timeout: timeoutSeconds * 1000, TimeZone: 'UTC', jit: 'off' },
     connect_timeout: CONNECT_TIMEOUT_SECONDS,
@@ -38,5 +39,5 @@ export function createDatabase(databaseUrl: string, options: DatabaseOptions = {
       timestamp: { to: TIMESTAMPTZ_OID, from: [TIMESTAMPTZ_OID], serialize: toIsoTimestamp, parse: toIsoTimestamp },
     },
   });
-  return new Kysely<Tables>({ dialect: new PostgresJSDialect({ postgres: pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<Tables>({ dialect: createDialect(pool, connectionQueue), plugins: [new CamelCasePlugin()] });
 }

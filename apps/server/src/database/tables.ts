@@ -23,6 +23,7 @@ import type { SavedOfferTables } from '../features/saved-offers/saved-offer-tabl
 import type { SignInTables } from '../features/sign-in/sign-in-tables.ts';
 import type { VerificationTables } from '../features/verifications/verification-tables.ts';
 import type { RateLimitTables } from '../http/rate-limit-tables.ts';
+import type { WorkerTables } from '../jobs/worker-tables.ts';
 
 export interface Tables
   extends
@@ -50,4 +51,5 @@ export interface Tables
     SavedCandidateTables,
     SavedOfferTables,
     SignInTables,
-    VerificationTables {}
+    VerificationTables,
+    WorkerTables {}

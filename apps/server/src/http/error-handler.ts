@@ -5,6 +5,8 @@ import { isDatabaseUnavailableError } from '../database/is-database-unavailable-
 import type { ErrorReporter } from '../ports/error-reporter.ts';
 import { ApiError } from './api-error.ts';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 function toApiError(error: Error, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) {
     return error;
@@ -18,6 +20,9 @@ function toApiError(error: Error, request: FastifyRequest): ApiError {
   if (statusCode < 500) {
     return new ApiError(statusCode === 403 ? 'forbidden' : 'validation_failed', error.message);
   }
+  if ('code' in error && error.code === FOREIGN_KEY_VIOLATION) {
+    return new ApiError('not_found', 'a referenced record was deleted during the request');
+  }
   if (isDatabaseUnavailableError(error)) {
     return new ApiError('database_unavailable', 'the database is unreachable or exceeded its timeout');
   }
@@ -28,7 +33,7 @@ function toApiError(error: Error, request: FastifyRequest): ApiError {
 export function recordError(error: Error, request: FastifyRequest, errorReporter: ErrorReporter): ProblemDetails {
   const { code, message, extensions } = toApiError(error, request);
   const status = ERROR_STATUSES[code];
-  if (status >= 500) {
+  if (status >= 500 && code !== 'server_overloaded') {
     request.log.error({ err: error, code }, 'request failed');
   }
   if (code === 'internal_error') {

@@ -1,0 +1,31 @@
+import { expect, it } from 'vitest';
+import { setUpTestServer } from '../../test/set-up-test-server.ts';
+
+const server = await setUpTestServer({ environment: { MIN_APP_VERSION: '1.10.0' } });
+
+it.each([
+  ['1.9.5', 426],
+  ['1.10.0', 200],
+  ['2.0.0', 200],
+])('answers app version %s with %i', async (appVersion, expectedStatus) => {
+  expect((await server.createClient().get('/offers', { 'x-app-version': appVersion })).status).toBe(expectedStatus);
+});
+
+it('accepts a client that sends no app version', async () => {
+  expect((await server.createClient().get('/offers')).status).toBe(200);
+});
+
+it('returns 503 with Retry-After while the connection queue is full', async () => {
+  server.connectionQueue.length = 200;
+
+  const response = await server.createClient().get('/offers');
+
+  expect(response.body).toMatchObject({ status: 503, code: 'server_overloaded' });
+  expect(response.headers.get('retry-after')).toBe('1');
+});
+
+it('stays live while the connection queue is full', async () => {
+  server.connectionQueue.length = 200;
+
+  expect((await server.createClient().get('/health/live')).status).toBe(200);
+});

@@ -1,0 +1,28 @@
+import { gzipSync } from 'node:zlib';
+import accepts from 'accepts';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { ApiServer } from './api-server.ts';
+
+const MIN_COMPRESSED_LENGTH = 1024;
+
+// A page is a few kilobytes. At that size gzipSync costs less than the stream of a compression plugin.
+function encodeJsonBody(request: FastifyRequest, reply: FastifyReply, json: string): string | Buffer {
+  if (json.length < MIN_COMPRESSED_LENGTH || !accepts(request.raw).encoding('gzip')) {
+    return json;
+  }
+  reply.header('content-encoding', 'gzip');
+  return gzipSync(json);
+}
+
+/** Compresses the JSON responses that set no `Cache-Control` of their own, and keeps them out of HTTP caches. */
+export function registerJsonResponseHook(server: ApiServer): void {
+  server.addHook('onSend', (request, reply, payload, done) => {
+    const isJson = typeof payload === 'string' && String(reply.getHeader('content-type')).includes('json');
+    if (!isJson || reply.hasHeader('cache-control')) {
+      done(null, payload);
+      return;
+    }
+    reply.header('cache-control', 'no-store');
+    done(null, encodeJsonBody(request, reply, payload));
+  });
+}
