@@ -5,18 +5,21 @@ import { isBlocked } from '../blocks/is-blocked.ts';
 
 const APPLICATION_ACCESS_DURATION = { days: 180 };
 
-function isVisibleInSearch(companyId: string): RawBuilder<boolean> {
+export function isVerifiedCompany(companyId: string): RawBuilder<boolean> {
+  return sql`exists (select from company_profiles where user_id = ${companyId} and verified_at is not null)`;
+}
+
+/** The enclosing query must select from `tradespersonProfiles`. */
+export function isVisibleInSearch(companyId: string): RawBuilder<boolean> {
   return sql`(
     tradesperson_profiles.is_complete
     and tradesperson_profiles.visible_in_search
-    and (
-      not tradesperson_profiles.verified_companies_only
-      or exists (select from company_profiles where user_id = ${companyId} and verified_at is not null)
-    )
+    and (not tradesperson_profiles.verified_companies_only or ${isVerifiedCompany(companyId)})
   )`;
 }
 
-function hasApplicationAccess(companyId: string, now: Date): RawBuilder<boolean> {
+/** The enclosing query must select from `tradespersonProfiles`. */
+export function hasApplicationAccess(companyId: string, now: Date): RawBuilder<boolean> {
   return sql`exists (
     select from applications
     where tradesperson_id = tradesperson_profiles.user_id

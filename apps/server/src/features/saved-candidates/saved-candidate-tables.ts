@@ -1,2 +1,5 @@
-// SKELETON
-export interface SavedCandidateTables {}
+import type { Timestamp } from '../../database/column-types.ts';
+
+export interface SavedCandidateTables {
+  savedCandidates: { companyId: string; tradespersonId: string; savedAt: Timestamp };
+}
