@@ -10,7 +10,7 @@ import { CardHeader } from '../../ui/card-header.tsx';
 import { Row } from '../../ui/layout.tsx';
 
 interface CandidateOverviewProps {
-  candidate: CandidateSummary;
+  candidate: Pick<CandidateSummary, 'displayName' | 'headline' | 'city' | 'availability' | 'availableFrom' | 'trades'>;
   hasCornerAction?: boolean;
   /** Badges that precede the availability and the trades. */
   children?: ReactNode;

@@ -1,0 +1,43 @@
+import type { EntriesByKind, EntryKind } from '@fach/domain/entries/entry-schemas';
+import type { Page } from '@fach/domain/pagination/page-schemas';
+import { hashKey, useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { invalidateResources } from '../../api/query-cache.ts';
+import { useApiQuery } from '../../api/use-api-query.ts';
+import { useServices } from '../../services/services.ts';
+
+function getEntriesPath(kind: EntryKind): string {
+  return `/me/${kind}-entries`;
+}
+
+export function useEntriesQuery<Kind extends EntryKind>(kind: Kind): UseQueryResult<EntriesByKind[Kind][]> {
+  const { api } = useServices();
+  return useApiQuery({
+    queryKey: ['entries', 'list', kind],
+    queryFn: async () => (await api.get<Page<EntriesByKind[Kind]>>(getEntriesPath(kind))).items,
+  });
+}
+
+export function useSaveEntryMutation<Kind extends EntryKind>(
+  kind: Kind,
+  { isNew }: { isNew: boolean },
+): UseMutationResult<void, Error, EntriesByKind[Kind]> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: async (entry) => {
+      const createdEntry = isNew ? await api.post<EntriesByKind[Kind]>(getEntriesPath(kind), entry) : null;
+      // After a lost response, POST returns the entry of the first request, without the edits made since.
+      if (hashKey([createdEntry]) !== hashKey([entry])) {
+        await api.put(`${getEntriesPath(kind)}/${entry.id}`, entry);
+      }
+    },
+    onSettled: () => invalidateResources(queryClient, 'entries', 'cv'),
+  });
+}
+
+export function useDeleteEntryMutation(kind: EntryKind): UseMutationResult<undefined, Error, string> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (entryId) => api.delete(`${getEntriesPath(kind)}/${entryId}`),
+    onSettled: () => invalidateResources(queryClient, 'entries', 'cv'),
+  });
+}
