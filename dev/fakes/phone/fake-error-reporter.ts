@@ -1,6 +1,17 @@
-// SKELETON
 import type { ErrorReporter } from '@fach/mobile/src/ports/error-reporter.ts';
 
-export function createFakeErrorReporter(): ErrorReporter {
-  return {};
+interface FakeErrorReporter extends ErrorReporter {
+  reports: { error: unknown; userId: string | undefined }[];
+}
+
+export function createFakeErrorReporter(): FakeErrorReporter {
+  const reports: FakeErrorReporter['reports'] = [];
+  let currentUserId: string | undefined;
+  return {
+    reports,
+    reportError: (error) => reports.push({ error, userId: currentUserId }),
+    setUserId(userId) {
+      currentUserId = userId;
+    },
+  };
 }

@@ -1,10 +1,26 @@
+import { redactErrorEvent } from '@fach/domain/monitoring/redact-error-event';
 import * as Sentry from '@sentry/node';
 import type { ErrorReporter } from '../ports/error-reporter.ts';
 
 const FLUSH_TIMEOUT_MS = 2000;
 
+/** Without a `dsn`, the SDK is disabled. */
 export function createSentryErrorReporter(dsn: string | undefined): ErrorReporter {
-  Sentry.init({ dsn, defaultIntegrations: false });
+  Sentry.init({
+    dsn,
+    // The default integrations instrument HTTP and SQL, which costs time and records URLs and request bodies.
+    defaultIntegrations: false,
+    enableOpenTelemetrySetup: false,
+    enableRuntimeChannelInjection: false,
+    integrations: [
+      Sentry.linkedErrorsIntegration(),
+      Sentry.onUncaughtExceptionIntegration(),
+      Sentry.onUnhandledRejectionIntegration({ mode: 'strict' }),
+    ],
+    dataCollection: { userInfo: false },
+    beforeSend: redactErrorEvent,
+  });
+
   return {
     reportError(error, { userId, taskName }) {
       Sentry.captureException(error, { user: { id: userId }, tags: { taskName } });
