@@ -2,7 +2,7 @@ import { companyProfileInputSchema } from '@fach/domain/companies/company-schema
 import { getRegionCountry } from '@fach/domain/regions/regions';
 import { normalizeSearchText } from '@fach/domain/text/normalize-search-text';
 import type { LocalDependencies } from '@fach/fakes/server/create-local-dependencies';
-import { saveCompanyProfile } from '@fach/server/features/companies/company-queries';
+import { saveCompanyProfile } from '@fach/server/features/companies/save-company-profile';
 import companies from './companies.json' with { type: 'json' };
 import { createDemoUser, type DemoCompany } from './demo-marketplace.ts';
 

@@ -4,7 +4,11 @@ import { companySummarySchema } from '../companies/company-schemas.ts';
 import { dateSchema, timestampSchema } from '../dates/dates.ts';
 import { withErrorCode } from '../errors/field-errors.ts';
 import { idSchema } from '../ids/id-schemas.ts';
+import { localityIdSchema } from '../localities/locality-schemas.ts';
 import { pageQuerySchema } from '../pagination/page-schemas.ts';
+import { languageSkillsSchema } from '../qualifications/languages.ts';
+import { requiredQualificationsSchema } from '../qualifications/qualification-schemas.ts';
+import { requirementMatchSchema } from '../qualifications/requirement-match.ts';
 import { getRegionCountry, regionSchema } from '../regions/regions.ts';
 import { createNullableTextSchema, createTextSchema } from '../text/text-schemas.ts';
 import { tradeSchema } from '../trades/trades.ts';
@@ -31,10 +35,13 @@ export const offerInputSchema = z
     requirements: createTextSchema(0, 2000).default(''),
     region: regionSchema,
     city: createTextSchema(),
+  localityId: localityIdSchema.nullable().default(null),
     payText: createNullableTextSchema(80).default(null),
     startDate: dateSchema.nullable().default(null),
     pay: paySchema.nullable().default(null),
     workConditions: workConditionsSchema.prefault({}),
+    requiredQualifications: requiredQualificationsSchema.default([]),
+    requiredLanguages: languageSkillsSchema.default([]),
   })
   .refine(
     (offer) => !isPayRequired(offer) || (offer.pay?.basis === 'gross' && offer.pay.period !== 'project'),
@@ -62,6 +69,8 @@ export const offerSummarySchema = z.object({
   publishedAt: timestampSchema,
   company: companySummarySchema,
   isSaved: z.boolean(),
+  /** `null` unless the caller is a tradesperson. */
+  requirementMatch: requirementMatchSchema.nullable(),
   /** From the locality of a search by radius. */
   distanceKm: z.number().nullable(),
 });
@@ -73,6 +82,8 @@ export const offerSchema = offerSummarySchema.extend({
   startDate: dateSchema.nullable(),
   localityId: z.number().nullable(),
   workConditions: workConditionsSchema,
+  requiredQualifications: z.array(z.string()),
+  requiredLanguages: languageSkillsSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   closedAt: timestampSchema.nullable(),

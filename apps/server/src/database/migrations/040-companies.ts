@@ -9,7 +9,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       description text not null,
       region text not null,
       city text not null,
-      locality_id integer,
+      locality_id integer references localities,
       logo_key text,
       contact_email text not null,
       contact_phone text,

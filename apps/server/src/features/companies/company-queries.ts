@@ -1,9 +1,12 @@
-import type { CompanyProfile, CompanyProfileInput, CompanySummary } from '@fach/domain/companies/company-schemas';
-import { type Expression, type RawBuilder, sql } from 'kysely';
-import type { Database } from '../../database/database.ts';
+import type { Company, CompanyProfile, CompanySummary } from '@fach/domain/companies/company-schemas';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Tables } from '../../database/tables.ts';
 import type { QueryContext } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
-import { parsePhoneNumber } from '../profiles/parse-phone-number.ts';
+import { isSuspended } from '../accounts/is-suspended.ts';
+import type { Viewer } from '../accounts/viewer.ts';
+import { getResponseStatistics } from '../applications/get-response-statistics.ts';
+import { isBlocked } from '../blocks/is-blocked.ts';
 
 const IS_VERIFIED = sql<boolean>`company_profiles.verified_at is not null`;
 
@@ -25,27 +28,29 @@ export function selectCompanySummary(context: QueryContext, companyId: Expressio
   )`;
 }
 
-export function getCompanyProfile(context: QueryContext, companyId: string): Promise<CompanyProfile> {
+function selectPublicProfile(
+  context: QueryContext,
+  companyId: string,
+): SelectQueryBuilder<Tables, 'companyProfiles', Omit<Company, 'responseStatistics'>> {
   return context.database
     .selectFrom('companyProfiles')
-    .select(['userId as id', 'name', 'taxId', 'description', 'region', 'city', 'contactEmail', 'contactPhone'])
+    .select(['userId as id', 'name', 'description', 'region', 'city'])
     .select([selectLogoUrl(context).as('logoUrl'), IS_VERIFIED.as('isVerified')])
-    .where('userId', '=', companyId)
+    .where('userId', '=', companyId);
+}
+
+export function getCompanyProfile(context: QueryContext, companyId: string): Promise<CompanyProfile> {
+  return selectPublicProfile(context, companyId)
+    .select(['localityId', 'taxId', 'contactEmail', 'contactPhone'])
     .executeTakeFirstOrThrow(() => createNotFoundError('company profile', companyId));
 }
 
-export async function saveCompanyProfile(
-  database: Database,
-  companyId: string,
-  input: CompanyProfileInput,
-): Promise<void> {
-  const columns = {
-    ...input,
-    contactPhone: input.contactPhone && parsePhoneNumber(input.contactPhone, 'contactPhone'),
-  };
-  await database
-    .insertInto('companyProfiles')
-    .values({ ...columns, userId: companyId })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
-    .execute();
+/** `viewer` is null for a visitor. */
+export async function getCompany(context: QueryContext, viewer: Viewer | null, companyId: string): Promise<Company> {
+  const userId = sql.ref<string>('companyProfiles.userId');
+  const isCompanyBlocked = viewer ? isBlocked(viewer.id, userId) : sql.lit(false);
+  const profile = await selectPublicProfile(context, companyId)
+    .where(sql<boolean>`not ${isSuspended(userId)} and not ${isCompanyBlocked}`)
+    .executeTakeFirstOrThrow(() => createNotFoundError('company', companyId));
+  return { ...profile, responseStatistics: await getResponseStatistics(context, companyId) };
 }

@@ -1,6 +1,7 @@
 import type { CloseOptions } from '@fach/domain/offers/offer-schemas';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { handleClosedOffer } from '../applications/handle-closed-offer.ts';
 import { requireOwnOffer } from './offer-queries.ts';
 
 /** Closing a closed offer changes nothing. The caller has checked who may close the offer. */
@@ -8,14 +9,18 @@ export async function closeOfferInTransaction(
   transaction: Database,
   now: Date,
   offerId: string,
-  _options: CloseOptions = { rejectWaiting: false },
+  { rejectWaiting }: CloseOptions = { rejectWaiting: false },
 ): Promise<void> {
-  await transaction
+  const closedOffer = await transaction
     .updateTable('offers')
     .set({ status: 'closed', closedAt: now, updatedAt: now })
     .where('id', '=', offerId)
     .where('status', '=', 'open')
-    .execute();
+    .returning('companyId')
+    .executeTakeFirst();
+  if (closedOffer) {
+    await handleClosedOffer(transaction, now, { offerId, companyId: closedOffer.companyId, rejectWaiting });
+  }
 }
 
 export async function closeOffer(

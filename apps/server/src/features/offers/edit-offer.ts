@@ -11,9 +11,10 @@ export async function editOffer(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await lockOwnOffer(transaction, companyId, offerId);
+    const columns = await toOfferColumns(transaction, input);
     await transaction
       .updateTable('offers')
-      .set({ ...toOfferColumns(input), updatedAt: clock.getNow() })
+      .set({ ...columns, updatedAt: clock.getNow() })
       .where('id', '=', offerId)
       .execute();
   });

@@ -5,11 +5,12 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { QueryContext } from '../../dependencies.ts';
-import { createNotFoundError } from '../../http/api-error.ts';
+import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { Viewer } from '../accounts/viewer.ts';
 import { selectCompanySummary } from '../companies/company-queries.ts';
 import { isOfferSaved } from '../saved-offers/is-offer-saved.ts';
+import { addRequirementMatches, createRequirementMatcher, type OfferRequirements } from './add-requirement-matches.ts';
 import { canViewOffer } from './can-view-offer.ts';
 
 /** Selects the open and closed offers that `viewer` may see; `viewer` is null for a visitor. */
@@ -17,7 +18,7 @@ export function selectOfferSummaries(
   context: QueryContext,
   viewer: Viewer | null,
   distanceKm: Expression<number | null> = sql.lit(null),
-): SelectQueryBuilder<Tables, 'offers', OfferSummary> {
+): SelectQueryBuilder<Tables, 'offers', OfferSummary & OfferRequirements> {
   return context.database
     .selectFrom('offers')
     .select([
@@ -30,6 +31,9 @@ export function selectOfferSummaries(
       'offers.pay',
       'offers.payText',
       'offers.accommodation',
+      'offers.requiredQualifications',
+      'offers.requiredLanguages',
+      sql.lit(null).as('requirementMatch'),
       'offers.status',
       'offers.publishedAt',
       selectCompanySummary(context, sql.ref('offers.companyId')).as('company'),
@@ -39,22 +43,24 @@ export function selectOfferSummaries(
     .where(canViewOffer(viewer?.id));
 }
 
-export function getOffer(context: QueryContext, viewer: Viewer | null, offerId: string): Promise<Offer> {
+export async function getOffer(context: QueryContext, viewer: Viewer | null, offerId: string): Promise<Offer> {
   const viewerApplication = context.database
     .selectFrom('applications')
     .select(['applications.id', 'applications.status'])
     .where('offerId', '=', offerId)
     .where('tradespersonId', '=', viewer?.id ?? null);
 
-  return selectOfferSummaries(context, viewer)
+  const offer = await selectOfferSummaries(context, viewer)
     .select(['description', 'requirements', 'startDate', 'localityId', 'workConditions'])
     .select(['createdAt', 'updatedAt', 'closedAt', 'expiresAt', 'removedAt'])
     .select(jsonObjectFrom(viewerApplication).as('application'))
     .where('offers.id', '=', offerId)
     .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
+  const matchOffer = await createRequirementMatcher(context, viewer);
+  return { ...offer, requirementMatch: matchOffer(offer) };
 }
 
-export function listOwnOffers(
+export async function listOwnOffers(
   context: QueryContext,
   company: Viewer,
   { status, cursor }: OwnOfferQuery,
@@ -66,26 +72,31 @@ export function listOwnOffers(
   if (status) {
     query = query.where('offers.status', '=', status);
   }
-  return fetchPage(query, {
+  const page = await fetchPage(query, {
     cursor,
     sortColumns: ['offers.publishedAt', 'offers.id'],
     getSortKey: (offer) => [offer.publishedAt, offer.id],
   });
+  return addRequirementMatches(context, company, page);
 }
 
-/** Locks an offer of `companyId` until `transaction` ends. Another company's offer is not found. */
-export function lockOwnOffer(
+/** Locks an offer for a change by its company. Another company's offer is not found, and a removed one is refused. */
+export async function lockOwnOffer(
   transaction: Database,
   companyId: string,
   offerId: string,
 ): Promise<Selectable<Tables['offers']>> {
-  return transaction
+  const offer = await transaction
     .selectFrom('offers')
     .selectAll()
     .where('id', '=', offerId)
     .where('companyId', '=', companyId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
+  if (offer.removedAt !== null) {
+    throw new ApiError('offer_closed', `offer ${offerId} was removed by an operator and cannot be changed`);
+  }
+  return offer;
 }
 
 export async function requireOwnOffer(database: Database, companyId: string, offerId: string): Promise<void> {

@@ -2,7 +2,8 @@ import type { Currency } from '@fach/domain/offers/money';
 import type { OfferStatus, OfferType } from '@fach/domain/offers/offer-schemas';
 import type { Pay, PayBasis } from '@fach/domain/offers/pay';
 import type { Accommodation, ContractForm, WorkConditions } from '@fach/domain/offers/work-conditions';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { LanguageSkill } from '@fach/domain/qualifications/languages';
+import type { GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../../database/column-types.ts';
 
 export interface OfferTables {
@@ -28,8 +29,8 @@ export interface OfferTables {
     workConditions: WorkConditions;
     contractForm: GeneratedAlways<ContractForm | null>;
     accommodation: GeneratedAlways<Accommodation | null>;
-    requiredQualifications: Generated<string[]>;
-    requiredLanguages: Generated<{ language: string; level: 'basic' | 'conversational' | 'fluent' }[]>;
+    requiredQualifications: string[];
+    requiredLanguages: LanguageSkill[];
     startDate: string | null;
     status: OfferStatus;
     createdAt: Timestamp;

@@ -6,7 +6,8 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limits.ts';
-import { lockOwnOffer } from './offer-queries.ts';
+import { trackEvent } from '../accounts/track-event.ts';
+import { requireOwnOffer } from './offer-queries.ts';
 import { toOfferColumns } from './to-offer-columns.ts';
 
 const OFFER_LIMIT: RateLimit = { name: 'offers_per_day', maxCount: 100, window: { days: 1 } };
@@ -30,12 +31,13 @@ export async function publishOffer(dependencies: Dependencies, companyId: string
   const { id = randomUUID(), ...input } = newOffer;
   const now = dependencies.clock.getNow();
 
-  await dependencies.database.transaction().execute(async (transaction) => {
+  const isCreated = await dependencies.database.transaction().execute(async (transaction) => {
     await requireCompanyProfile(transaction, companyId);
+    const columns = await toOfferColumns(transaction, input);
     const insertedOffer = await transaction
       .insertInto('offers')
       .values({
-        ...toOfferColumns(input),
+        ...columns,
         id,
         companyId,
         status: 'open',
@@ -48,10 +50,16 @@ export async function publishOffer(dependencies: Dependencies, companyId: string
       .returning('id')
       .executeTakeFirst();
     if (!insertedOffer) {
-      await lockOwnOffer(transaction, companyId, id);
-      return;
+      await requireOwnOffer(transaction, companyId, id);
+      return false;
     }
     await consumeRateLimit(transaction, OFFER_LIMIT, companyId, now);
+    return true;
   });
+
+  if (isCreated) {
+    const properties = { offerId: id, trade: input.trade, region: input.region };
+    await trackEvent(dependencies, { name: 'offer_created', userId: companyId, properties });
+  }
   return id;
 }

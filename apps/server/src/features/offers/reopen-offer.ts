@@ -1,7 +1,6 @@
 import { addDuration } from '@fach/domain/dates/durations';
 import { getOfferExpiry } from '@fach/domain/offers/offer-expiry';
 import type { Dependencies } from '../../dependencies.ts';
-import { ApiError } from '../../http/api-error.ts';
 import { lockOwnOffer } from './offer-queries.ts';
 
 // A younger offer keeps its publishedAt, so that closing and reopening does not move it up the list.
@@ -19,9 +18,6 @@ export async function reopenOffer(
     const offer = await lockOwnOffer(transaction, companyId, offerId);
     if (offer.status === 'open') {
       return;
-    }
-    if (offer.removedAt !== null) {
-      throw new ApiError('offer_closed', `offer ${offerId} was removed by an operator and cannot be reopened`);
     }
     const canRepublish = addDuration(new Date(offer.publishedAt), MIN_REPUBLISH_AGE) < now;
     await transaction

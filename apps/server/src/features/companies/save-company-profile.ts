@@ -1,0 +1,28 @@
+import type { CompanyProfileInput } from '@fach/domain/companies/company-schemas';
+import type { Database } from '../../database/database.ts';
+import { resolveLocality } from '../localities/resolve-locality.ts';
+import { parsePhoneNumber } from '../profiles/parse-phone-number.ts';
+import { resetVerificationOnChange } from '../verifications/reset-verification-on-change.ts';
+import { parseTaxId } from './parse-tax-id.ts';
+
+export async function saveCompanyProfile(
+  database: Database,
+  companyId: string,
+  input: CompanyProfileInput,
+): Promise<void> {
+  const columns = {
+    ...input,
+    taxId: input.taxId && parseTaxId(input.taxId),
+    contactPhone: input.contactPhone && parsePhoneNumber(input.contactPhone, 'contactPhone'),
+    localityId: await resolveLocality(database, input),
+  };
+
+  await database.transaction().execute(async (transaction) => {
+    await resetVerificationOnChange(transaction, companyId, columns);
+    await transaction
+      .insertInto('companyProfiles')
+      .values({ ...columns, userId: companyId })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
+      .execute();
+  });
+}
