@@ -4,18 +4,23 @@ import { z } from 'zod';
 
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 
+/** A codec, because a response schema must be able to encode, which `z.preprocess` cannot. */
+function acceptText<Value>(schema: z.ZodType<Value>, parseText: (text: string) => unknown): z.ZodType<Value> {
+  return z.codec(z.unknown(), schema, {
+    decode: (value) => (typeof value === 'string' ? parseText(value) : value),
+    encode: (value) => value,
+  });
+}
+
 export function acceptNumericText(schema: z.ZodType<number>): z.ZodType<number> {
-  return z.preprocess(
-    (value) => (typeof value === 'string' && DECIMAL_PATTERN.test(value) ? Number(value) : value),
-    schema,
-  );
+  return acceptText(schema, (text) => (DECIMAL_PATTERN.test(text) ? Number(text) : text));
 }
 
 export function acceptBooleanText(schema: z.ZodType<boolean>): z.ZodType<boolean> {
-  return z.preprocess((value) => (value === 'true' || value === 'false' ? value === 'true' : value), schema);
+  return acceptText(schema, (text) => (text === 'true' || text === 'false' ? text === 'true' : text));
 }
 
 /** A repeatable parameter that occurs once is parsed as a string. */
 export function acceptSingleValue<Item>(schema: z.ZodType<Item[]>): z.ZodType<Item[]> {
-  return z.preprocess((value) => (typeof value === 'string' ? [value] : value), schema);
+  return acceptText(schema, (text) => [text]);
 }

@@ -1,0 +1,127 @@
+import type { OfferFilters } from '@fach/domain/offer-search/offer-filters';
+import { parseSearchText, type SearchClause, splitIntoWords } from '@fach/domain/offer-search/parse-search-text';
+import { getRegionCountry } from '@fach/domain/regions/regions';
+import { normalizeSearchText } from '@fach/domain/text/normalize-search-text';
+import type { Selectable } from 'kysely';
+import type { Tables } from '../../database/tables.ts';
+
+// An offer's words and attributes form one `tsvector`, and a set of filters one `tsquery`. The list and the job alerts
+// evaluate the same pair, so they agree. Both are stored: a change here needs a migration that recomputes them.
+
+export type IndexedOffer = Pick<
+  Selectable<Tables['offers']>,
+  | 'title'
+  | 'description'
+  | 'requirements'
+  | 'companyId'
+  | 'trade'
+  | 'type'
+  | 'region'
+  | 'city'
+  | 'maxHourlyPay'
+  | 'payCurrency'
+  | 'payBasis'
+  | 'contractForm'
+  | 'accommodation'
+  | 'requiredLanguages'
+> & { companyName: string };
+
+/** The filters that hold when the offer has one of the filter's values. */
+const ATTRIBUTE_NAMES = [
+  'trade',
+  'country',
+  'region',
+  'city',
+  'type',
+  'currency',
+  'payBasis',
+  'payBand',
+  'contractForm',
+  'withAccommodation',
+  'companyId',
+] as const;
+type AttributeName = (typeof ATTRIBUTE_NAMES)[number];
+type AttributeValues = string | number | boolean | (string | number)[] | null | undefined;
+
+/** PostgreSQL rejects a lexeme of more than 2,046 bytes. */
+const MAX_LEXEME_LENGTH = 200;
+const FIRST_PAY_BAND_START = 1000;
+const PAY_BAND_RATIO = 1.1;
+
+/** Pay bands let the index skip the offers that pay far less than a minimum. The exact comparison is in SQL. */
+function getPayBand(hourlyPay: number): number {
+  return Math.max(0, Math.floor(Math.log(hourlyPay / FIRST_PAY_BAND_START) / Math.log(PAY_BAND_RATIO)));
+}
+
+function listReachedPayBands(hourlyPay: number | null): number[] {
+  return hourlyPay === null ? [] : Array.from({ length: getPayBand(hourlyPay) + 1 }, (_value, band) => band);
+}
+
+/** `text` is normalized text or a code, so it contains no quote or backslash to escape. */
+function toLexeme(text: string): string {
+  return `'${text.slice(0, MAX_LEXEME_LENGTH)}'`;
+}
+
+/** No word starts with "#", so no keyword matches an attribute. */
+function toAttributeLexemes(name: AttributeName | 'language', values: AttributeValues): string[] {
+  return [values ?? []]
+    .flat()
+    .filter((value) => value !== false)
+    .map((value) => toLexeme(`#${name}=${String(value)}`));
+}
+
+/** A prefix search for one letter would read a large part of the index, so initials are indexed as words. */
+function toPrefixQuery(word: string): string {
+  return word.length === 1 ? toLexeme(word) : `${toLexeme(word)}:*`;
+}
+
+function joinAlternatives(queries: string[]): string {
+  return `(${queries.join(' | ')})`;
+}
+
+function toClauseQuery({ trade, wordGroups }: SearchClause): string {
+  const wordsQuery = wordGroups.map((words) => joinAlternatives(words.map(toPrefixQuery))).join(' & ');
+  return joinAlternatives([...toAttributeLexemes('trade', trade), wordsQuery]);
+}
+
+/** Returns the text form of the offer's `tsvector`. */
+export function buildSearchVector(offer: IndexedOffer): string {
+  const words = splitIntoWords([offer.title, offer.companyName, offer.description, offer.requirements].join(' '));
+  const initials = words.map((word) => word.charAt(0));
+  const attributes: Record<AttributeName, AttributeValues> = {
+    ...offer,
+    country: getRegionCountry(offer.region),
+    city: normalizeSearchText(offer.city),
+    currency: offer.payCurrency,
+    payBand: listReachedPayBands(offer.maxHourlyPay),
+    withAccommodation: offer.accommodation === 'free' || offer.accommodation === 'paid',
+  };
+  const languages = offer.requiredLanguages.map((skill) => skill.language);
+
+  return [
+    ...new Set([...words, ...initials].map(toLexeme)),
+    ...ATTRIBUTE_NAMES.flatMap((name) => toAttributeLexemes(name, attributes[name])),
+    ...toAttributeLexemes('language', languages),
+  ].join(' ');
+}
+
+/** Returns the text form of the `tsquery` for every filter but the radius, or null if there is no such filter. */
+export function buildSearchQuery(filters: OfferFilters): string | null {
+  const { city, minHourlyPay, excludedLanguage, searchText } = filters;
+  const attributes: Partial<Record<AttributeName, AttributeValues>> = {
+    ...filters,
+    city: city ? normalizeSearchText(city) : undefined,
+    payBand: minHourlyPay === undefined ? undefined : getPayBand(minHourlyPay),
+  };
+  // Sorted and distinct, so that equal filters give equal text.
+  const attributeLexemes = ATTRIBUTE_NAMES.map((name) =>
+    [...new Set(toAttributeLexemes(name, attributes[name]))].sort(),
+  );
+
+  const conditions = [
+    ...attributeLexemes.filter((lexemes) => lexemes.length > 0).map(joinAlternatives),
+    ...toAttributeLexemes('language', excludedLanguage).map((lexeme) => `!${lexeme}`),
+    ...(searchText ? parseSearchText(searchText).map(toClauseQuery) : []),
+  ];
+  return conditions.length > 0 ? conditions.join(' & ') : null;
+}
