@@ -1,6 +1,6 @@
+import { redactText } from '@fach/domain/monitoring/redact-text';
 import { Logger, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
-import { redactText } from '../logging/redact-text.ts';
 import { TASKS } from '../tasks.ts';
 
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' } as const;

@@ -1,4 +1,4 @@
-import { redactText } from './redact-text.ts';
+import { redactText } from '@fach/domain/monitoring/redact-text';
 
 /** Copies listed properties only: database and SMTP errors carry row values and recipients in the others. */
 export function serializeError(error: unknown): object {
