@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { createUser } from './account-factories.ts';
+import { createCompany } from './company-factories.ts';
 import { getSuccessBody } from './get-success-body.ts';
 
 const COMPLETE_PROFILE = {
@@ -16,4 +18,39 @@ export async function createTradesperson(server, { email, locale, ...profileFiel
     user.client.patch('/me/tradesperson-profile', { ...COMPLETE_PROFILE, ...profileFields }),
   );
   return { ...user, profile };
+}
+
+/** Creates a tradesperson whom every company finds in search. */
+export function createCandidate(server, fields = {}) {
+  return createTradesperson(server, { visibleInSearch: true, ...fields });
+}
+
+/** Inserts `candidateCount` visible profiles in one statement, for tests of large limits, and returns their ids. */
+export async function insertCandidates(server, candidateCount) {
+  const { rows } = await sql`
+    with inserted_users as (
+      insert into users (email, role, locale, created_at)
+      select gen_random_uuid() || '@example.com', 'tradesperson', 'en', now() from generate_series(1, ${candidateCount})
+      returning id
+    )
+    insert into tradesperson_profiles (user_id, is_complete, visible_in_search, created_at)
+    select id, true, true, now() from inserted_users
+    returning user_id
+  `.execute(server.database);
+  return rows.map((row) => row.userId);
+}
+
+export async function createSavedCandidate(server) {
+  const company = await createCompany(server);
+  const candidate = await createCandidate(server);
+  await getSuccessBody(company.client.put(`/saved-candidates/${candidate.id}`));
+  return { company, candidate };
+}
+
+/** Opens a candidate's profile, with whichever of `company` and `candidate` is not given. */
+export async function createProfileView(server, { company, candidate } = {}) {
+  company ??= await createCompany(server);
+  candidate ??= await createCandidate(server);
+  await getSuccessBody(company.client.get(`/candidates/${candidate.id}`));
+  return { company, candidate };
 }

@@ -1,5 +1,9 @@
 import { z } from 'zod';
+import { cvFileSchema } from '../cv/cv-file-schemas.ts';
+import { documentSchema } from '../documents/document-schemas.ts';
+import { educationEntrySchema, experienceEntrySchema } from '../entries/entry-schemas.ts';
 import { profileSchema } from '../profiles/profile-schemas.ts';
+import { qualificationSchema } from '../qualifications/qualification-schemas.ts';
 
 export const candidateSummarySchema = profileSchema
   .pick({
@@ -19,9 +23,21 @@ export const candidateSummarySchema = profileSchema
   });
 export type CandidateSummary = z.infer<typeof candidateSummarySchema>;
 
+export const candidateListItemSchema = candidateSummarySchema.extend({
+  /** From the locality of the radius filter; `null` without that filter. */
+  distanceKm: z.number().nullable(),
+  /** How the candidate satisfies the qualification filter; `null` without that filter. */
+  qualificationStatus: z.enum(['met', 'comparable']).nullable(),
+});
+export type CandidateListItem = z.infer<typeof candidateListItemSchema>;
+
 export const candidateSchema = candidateSummarySchema.extend({
-  skills: z.array(z.string()),
-  phone: z.string().nullable(),
+  ...profileSchema.pick({ skills: true, phone: true, languages: true, workCountries: true }).shape,
   email: z.string().nullable(),
+  experienceEntries: z.array(experienceEntrySchema),
+  educationEntries: z.array(educationEntrySchema),
+  qualifications: z.array(qualificationSchema),
+  documents: z.array(documentSchema),
+  cv: cvFileSchema.nullable(),
 });
 export type Candidate = z.infer<typeof candidateSchema>;

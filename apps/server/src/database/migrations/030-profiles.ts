@@ -11,7 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       region text,
       city text,
       city_key text,
-      locality_id integer,
+      locality_id integer references localities,
       availability text check (availability in ('available_now', 'available_from', 'not_available')),
       available_from date,
       phone text,
@@ -23,5 +23,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null,
       check ((availability is not distinct from 'available_from') = (available_from is not null))
     );
+
+    create index profiles_listed_index on tradesperson_profiles (created_at, user_id)
+      where is_complete and visible_in_search;
+    create index profiles_listed_region_index on tradesperson_profiles (region, created_at, user_id)
+      where is_complete and visible_in_search;
+    create index profiles_listed_city_index on tradesperson_profiles (city_key, created_at, user_id)
+      where is_complete and visible_in_search;
+    create index profiles_listed_locality_index on tradesperson_profiles (locality_id)
+      where is_complete and visible_in_search;
+    create index profiles_listed_attributes_index on tradesperson_profiles
+      using gin (trades, work_countries, languages jsonb_path_ops) with (fastupdate = off)
+      where is_complete and visible_in_search;
   `.execute(database);
 }

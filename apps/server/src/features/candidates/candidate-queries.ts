@@ -1,12 +1,13 @@
-import type { Candidate, CandidateSummary } from '@fach/domain/candidates/candidate-schemas';
+import type { CandidateSummary } from '@fach/domain/candidates/candidate-schemas';
 import { getToday } from '@fach/domain/dates/dates';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { QueryContext } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { selectExperienceYears } from '../entries/entry-queries.ts';
 import { selectCurrentAvailability, selectFutureAvailableFrom } from '../profiles/current-availability.ts';
-import { canViewCandidate } from './can-view-candidate.ts';
+import { canViewCandidate, hasApplicationAccess } from './can-view-candidate.ts';
 
 function isSavedBy(companyId: string): RawBuilder<boolean> {
   return sql`exists (
@@ -38,10 +39,21 @@ export function selectCandidateSummaries(
     .where(canViewCandidate(companyId, now));
 }
 
-export function getCandidate(context: QueryContext, companyId: string, candidateId: string): Promise<Candidate> {
-  return selectCandidateSummaries(context, companyId)
-    .innerJoin('users', 'users.id', 'tradespersonProfiles.userId')
-    .select(['tradespersonProfiles.skills', 'tradespersonProfiles.phone', 'users.email'])
-    .where('tradespersonProfiles.userId', '=', candidateId)
+/**
+ * Throws `not_found` unless `companyId` may see the candidate. The lock delays the deletion of the profile until
+ * `transaction` ends, so that the caller can insert a row that references it.
+ */
+export function lockCandidate(
+  transaction: Database,
+  companyId: string,
+  candidateId: string,
+  now: Date,
+): Promise<{ isApplicant: boolean }> {
+  return transaction
+    .selectFrom('tradespersonProfiles')
+    .select(hasApplicationAccess(companyId, now).as('isApplicant'))
+    .where('userId', '=', candidateId)
+    .where(canViewCandidate(companyId, now))
+    .forKeyShare()
     .executeTakeFirstOrThrow(() => createNotFoundError('candidate', candidateId));
 }

@@ -2,8 +2,7 @@ import { getToday } from '@fach/domain/dates/dates';
 import type { ViewedResource } from '@fach/domain/profile-views/profile-view-schemas';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../dependencies.ts';
-import { createNotFoundError } from '../../http/api-error.ts';
-import { canViewCandidate, hasApplicationAccess } from '../candidates/can-view-candidate.ts';
+import { lockCandidate } from '../candidates/candidate-queries.ts';
 import { enforceDailyCandidateLimit } from './enforce-daily-candidate-limit.ts';
 
 interface CandidateAccess {
@@ -23,12 +22,7 @@ export async function recordCandidateAccess({ database, clock }: QueryContext, a
   const now = clock.getNow();
 
   await database.transaction().execute(async (transaction) => {
-    const { isApplicant } = await transaction
-      .selectFrom('tradespersonProfiles')
-      .select(hasApplicationAccess(companyId, now).as('isApplicant'))
-      .where('userId', '=', candidateId)
-      .where(canViewCandidate(companyId, now))
-      .executeTakeFirstOrThrow(() => createNotFoundError('candidate', candidateId));
+    const { isApplicant } = await lockCandidate(transaction, companyId, candidateId, now);
     if (!isApplicant) {
       await enforceDailyCandidateLimit(transaction, companyId, candidateId, now);
     }

@@ -3,10 +3,12 @@ import { getMissingProfileFields } from '@fach/domain/profiles/profile-completen
 import type { Profile } from '@fach/domain/profiles/profile-schemas';
 import type { QueryContext } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
+import { selectWeeklyViewerCount } from '../profile-views/profile-view-queries.ts';
 import { selectCurrentAvailability, selectFutureAvailableFrom } from './current-availability.ts';
 
 export async function getProfile({ database, clock }: QueryContext, userId: string): Promise<Profile> {
-  const today = getToday(clock.getNow());
+  const now = clock.getNow();
+  const today = getToday(now);
   const profile = await database
     .selectFrom('tradespersonProfiles')
     .select([
@@ -17,11 +19,15 @@ export async function getProfile({ database, clock }: QueryContext, userId: stri
       'skills',
       'region',
       'city',
+      'localityId',
       selectCurrentAvailability(today).as('availability'),
       selectFutureAvailableFrom(today).as('availableFrom'),
       'phone',
+      'languages',
+      'workCountries',
       'visibleInSearch',
       'verifiedCompaniesOnly',
+      selectWeeklyViewerCount(userId, now).as('weeklyViewerCount'),
     ])
     .where('userId', '=', userId)
     .executeTakeFirstOrThrow(() => createNotFoundError('tradesperson profile', userId));

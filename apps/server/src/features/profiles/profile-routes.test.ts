@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createUser } from '../../../test/factories/account-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -68,4 +68,57 @@ it('reads as available now once availableFrom has passed', async () => {
   const response = await client.patch(PROFILE_PATH, { headline: 'TIG welder' });
 
   expect(response.body).toMatchObject({ availability: 'available_now', availableFrom: null });
+});
+
+it('accepts the stored availableFrom again after it has passed', async () => {
+  server.clock.setNow('2030-01-10T12:00:00Z');
+  const availability = { availability: 'available_from', availableFrom: '2030-01-15' };
+  const { client } = await createTradesperson(server, availability);
+  server.clock.advanceTime({ days: 6 });
+
+  const response = await client.patch(PROFILE_PATH, { ...availability, headline: 'TIG welder' });
+
+  expect(response.body.headline).toBe('TIG welder');
+});
+
+it.each([
+  { languages: [{ language: 'de', level: 'basic' }], workCountries: ['DE', 'AT'] },
+  { languages: [], workCountries: [] },
+])('stores the languages $languages and the work countries $workCountries', async (update) => {
+  expect(await patchNewProfile(update)).toMatchObject(update);
+});
+
+it('refuses a work country outside the market', async () => {
+  const body = await patchNewProfile({ workCountries: ['NL'] });
+
+  expect(body.errors).toEqual([{ path: 'workCountries.0', code: 'invalid' }]);
+});
+
+describe('localityId', () => {
+  const GDANSK_ID = 3099434;
+  const UNLISTED_VILLAGE = { city: 'Nowa Osada Testowa', localityId: GDANSK_ID };
+
+  it('is resolved from a new city', async () => {
+    const { client } = await createTradesperson(server, { city: 'Gdynia' });
+
+    expect((await client.patch(PROFILE_PATH, { city: 'gdansk' })).body.localityId).toBe(GDANSK_ID);
+  });
+
+  it('is kept while the location stays the same', async () => {
+    const { client } = await createTradesperson(server, UNLISTED_VILLAGE);
+
+    expect((await client.patch(PROFILE_PATH, { headline: 'TIG welder' })).body.localityId).toBe(GDANSK_ID);
+  });
+
+  it('is cleared by a move to an unlisted city', async () => {
+    const { client } = await createTradesperson(server, { city: 'Gdynia' });
+
+    expect((await client.patch(PROFILE_PATH, { city: UNLISTED_VILLAGE.city })).body.localityId).toBeNull();
+  });
+
+  it('is refused if no locality has it', async () => {
+    const body = await patchNewProfile({ localityId: 1 });
+
+    expect(body.errors).toEqual([{ path: 'localityId', code: 'unknown_locality' }]);
+  });
 });

@@ -1,4 +1,6 @@
 import type { Availability } from '@fach/domain/profiles/availability';
+import type { LanguageSkill } from '@fach/domain/qualifications/languages';
+import type { Country } from '@fach/domain/regions/regions';
 import type { Generated } from 'kysely';
 import type { Timestamp } from '../../database/column-types.ts';
 
@@ -13,9 +15,12 @@ export interface ProfileTables {
     city: string | null;
     /** `normalizeSearchText(city)`. */
     cityKey: string | null;
+    localityId: number | null;
     availability: Availability | null;
     availableFrom: string | null;
     phone: string | null;
+    languages: Generated<LanguageSkill[]>;
+    workCountries: Generated<Country[]>;
     visibleInSearch: Generated<boolean>;
     verifiedCompaniesOnly: Generated<boolean>;
     /** Whether `getMissingProfileFields` returned no field at the last update. */

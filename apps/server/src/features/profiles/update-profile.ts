@@ -4,6 +4,7 @@ import type { Profile, ProfileUpdate } from '@fach/domain/profiles/profile-schem
 import { normalizeSearchText } from '@fach/domain/text/normalize-search-text';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
+import { resolveLocality } from '../localities/resolve-locality.ts';
 import { parsePhoneNumber } from './parse-phone-number.ts';
 
 type AvailabilityFields = Pick<Profile, 'availability' | 'availableFrom'>;
@@ -37,6 +38,9 @@ export async function updateProfile(
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => createNotFoundError('tradesperson profile', userId));
     const profile = { ...storedProfile, ...update };
+    // The stored locality can be the one nearest to an unlisted village, so it stays until the location changes.
+    const hasMoved = profile.city !== storedProfile.city || profile.region !== storedProfile.region;
+    const localityId = hasMoved ? update.localityId : profile.localityId;
 
     await transaction
       .updateTable('tradespersonProfiles')
@@ -44,6 +48,7 @@ export async function updateProfile(
         ...update,
         phone: update.phone && parsePhoneNumber(update.phone, 'phone'),
         cityKey: update.city && normalizeSearchText(update.city),
+        localityId: await resolveLocality(transaction, { ...profile, localityId }),
         availableFrom: validateAvailableFrom(profile, storedProfile.availableFrom, today),
         isComplete: getMissingProfileFields(profile).length === 0,
       })

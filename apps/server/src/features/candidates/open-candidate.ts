@@ -1,0 +1,43 @@
+import type { Candidate } from '@fach/domain/candidates/candidate-schemas';
+import type { Document } from '@fach/domain/documents/document-schemas';
+import type { Qualification } from '@fach/domain/qualifications/qualification-schemas';
+import type { QueryContext } from '../../dependencies.ts';
+import { createNotFoundError } from '../../http/api-error.ts';
+import { findCvFile } from '../cv/cv-queries.ts';
+import { listCandidateDocuments } from '../documents/document-queries.ts';
+import { listEntries } from '../entries/entry-queries.ts';
+import { recordCandidateAccess } from '../profile-views/record-candidate-access.ts';
+import { listQualifications } from '../qualifications/qualification-queries.ts';
+import { selectCandidateSummaries } from './candidate-queries.ts';
+
+function unlinkHiddenDocument(qualification: Qualification, visibleDocuments: Document[]): Qualification {
+  const isVisible = visibleDocuments.some((document) => document.id === qualification.documentId);
+  return isVisible ? qualification : { ...qualification, documentId: null };
+}
+
+/** Returns the whole profile as `companyId` may see it, and records the view. */
+export async function openCandidate(context: QueryContext, companyId: string, candidateId: string): Promise<Candidate> {
+  const { database } = context;
+  await recordCandidateAccess(context, { companyId, candidateId, resource: 'profile' });
+
+  const [profile, experienceEntries, educationEntries, qualifications, documents, cv] = await Promise.all([
+    selectCandidateSummaries(context, companyId)
+      .innerJoin('users', 'users.id', 'tradespersonProfiles.userId')
+      .select(['skills', 'phone', 'languages', 'workCountries', 'users.email'])
+      .where('tradespersonProfiles.userId', '=', candidateId)
+      .executeTakeFirstOrThrow(() => createNotFoundError('candidate', candidateId)),
+    listEntries(database, 'experience', candidateId),
+    listEntries(database, 'education', candidateId),
+    listQualifications(database, candidateId),
+    listCandidateDocuments(context, companyId, candidateId),
+    findCvFile(database, candidateId),
+  ]);
+  return {
+    ...profile,
+    experienceEntries,
+    educationEntries,
+    qualifications: qualifications.map((qualification) => unlinkHiddenDocument(qualification, documents)),
+    documents,
+    cv,
+  };
+}

@@ -1,0 +1,97 @@
+import { expect, it } from 'vitest';
+import { createUser } from '../../../test/factories/account-factories.ts';
+import { createApplication } from '../../../test/factories/application-factories.ts';
+import { createCompany } from '../../../test/factories/company-factories.ts';
+import { getSuccessBody } from '../../../test/factories/get-success-body.ts';
+import { createCandidate, insertCandidates } from '../../../test/factories/profile-factories.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+
+const server = await setUpTestServer();
+const SZCZECIN_ID = 3083829;
+
+async function searchCandidates(queryString = '', company?) {
+  const { client } = company ?? (await createCompany(server));
+  return (await getSuccessBody(client.get(`/candidates?${queryString}`))).items;
+}
+
+it.each([
+  ['trade=roofer', { trades: ['welder', 'roofer'] }],
+  ['region=DE-BY', { region: 'DE-BY' }],
+  ['city=LODZ', { region: 'PL-10', city: 'Łódź' }],
+  ['availability=not_available', { availability: 'not_available' }],
+  ['availability=available_from', { availability: 'available_from', availableFrom: '2199-01-01' }],
+  ['language=de', { languages: [{ language: 'de', level: 'basic' }] }],
+  ['workCountry=AT', { workCountries: ['DE', 'AT'] }],
+])('filters by %s', async (queryString, matchingFields) => {
+  const candidate = await createCandidate(server, matchingFields);
+  await createCandidate(server, { languages: [{ language: 'pl', level: 'fluent' }], workCountries: ['PL'] });
+
+  expect(await searchCandidates(queryString)).toMatchObject([{ id: candidate.id }]);
+});
+
+it('requires every filter to match', async () => {
+  await createCandidate(server, { trades: ['roofer'], region: 'PL-22' });
+
+  expect(await searchCandidates('trade=roofer&region=DE-BY')).toEqual([]);
+});
+
+it.each([
+  ['available_now', 1],
+  ['available_from', 0],
+])('with a passed availableFrom, availability=%s returns %i candidates', async (availability, expectedCount) => {
+  server.clock.setNow('2030-01-10T12:00:00Z');
+  await createCandidate(server, { availability: 'available_from', availableFrom: '2030-01-15' });
+  server.clock.advanceTime({ days: 5 });
+
+  expect(await searchCandidates(`availability=${availability}`)).toHaveLength(expectedCount);
+});
+
+it('filters by radius across a border, and returns distanceKm', async () => {
+  await createCandidate(server, { region: 'DE-BB', city: 'Schwedt' });
+  await createCandidate(server, { region: 'DE-BE', city: 'Berlin' });
+
+  const candidates = await searchCandidates(`localityId=${SZCZECIN_ID}&radiusKm=50`);
+
+  expect(candidates).toMatchObject([{ city: 'Schwedt', distanceKm: 45 }]);
+});
+
+it.each([
+  ['radiusKm=50', 'localityId'],
+  [`localityId=${SZCZECIN_ID}&radiusKm=201`, 'radiusKm'],
+  ['qualification=unknown', 'qualification'],
+  ['cursor=abc', 'cursor'],
+])('refuses the query %s', async (queryString, path) => {
+  const { client } = await createCompany(server);
+
+  expect((await client.get(`/candidates?${queryString}`)).body.errors).toMatchObject([{ path }]);
+});
+
+it('omits an incomplete profile', async () => {
+  const { client } = await createUser(server, { role: 'tradesperson' });
+  await client.patch('/me/tradesperson-profile', { displayName: 'Marek Sowa', visibleInSearch: true });
+
+  expect(await searchCandidates()).toEqual([]);
+});
+
+it('omits a hidden profile even for the company that it applied to', async () => {
+  const { company } = await createApplication(server);
+
+  expect(await searchCandidates('', company)).toEqual([]);
+});
+
+it('returns no contact details', async () => {
+  await createCandidate(server, { email: 'marek@example.com', phone: '+48600123456' });
+
+  expect(JSON.stringify(await searchCandidates())).not.toMatch(/marek@example\.com|48600123456/);
+});
+
+it('pages through profiles with equal timestamps without a repeat or a gap', async () => {
+  const candidateIds = await insertCandidates(server, 21);
+  const { client } = await createCompany(server);
+
+  const firstPage = (await client.get('/candidates')).body;
+  const lastPage = (await client.get(`/candidates?cursor=${firstPage.nextCursor}`)).body;
+
+  expect(lastPage).toMatchObject({ items: [{}], nextCursor: null });
+  expect([...firstPage.items, ...lastPage.items].map((item) => item.id).sort()).toEqual(candidateIds.sort());
+});
