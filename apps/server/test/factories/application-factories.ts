@@ -3,6 +3,10 @@ import { getSuccessBody } from './get-success-body.ts';
 import { createOffer } from './offer-factories.ts';
 import { createTradesperson } from './profile-factories.ts';
 
+export function getApplication(user, application) {
+  return getSuccessBody(user.client.get(`/applications/${application.id}`));
+}
+
 export function setApplicationStatus(user, application, status) {
   return getSuccessBody(user.client.patch(`/applications/${application.id}`, { status }));
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { COMPANY_PROFILE, createCompany } from '../../../test/factories/company-factories.ts';
+import { createOffer } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -25,12 +26,15 @@ it('lists the applicants of one offer', async () => {
   expect(response.body.items).toMatchObject([{ candidate: { id: tradesperson.id, trades: ['welder'] } }]);
 });
 
-it('returns 404 for the applicants of another company’s offer', async () => {
-  const { offer } = await createApplication(server);
-  const otherCompany = await createCompany(server);
+it.each(['applications', 'application-counts'])(
+  'returns 404 for the %s of another company’s offer',
+  async (resourceName) => {
+    const { offer } = await createApplication(server);
+    const otherCompany = await createCompany(server);
 
-  expect((await otherCompany.client.get(`/offers/${offer.id}/applications`)).status).toBe(404);
-});
+    expect((await otherCompany.client.get(`/offers/${offer.id}/${resourceName}`)).status).toBe(404);
+  },
+);
 
 it('returns 404 for another tradesperson’s application', async () => {
   const { application } = await createApplication(server);
@@ -52,4 +56,30 @@ it('shows the company only the name and the timeline after withdrawal', async ()
 
   expect(response.body).toMatchObject({ applicantName: 'Marek Sowa', candidate: null, coverNote: null });
   expect(response.body.events).toHaveLength(2);
+});
+
+it('counts the applicants of one offer by status', async () => {
+  const { company, offer } = await createApplication(server);
+  await createApplication(server, { company, offer });
+  await createApplication(server, { company, offer, status: 'rejected' });
+  await createApplication(server, { company, status: 'accepted' });
+
+  const response = await company.client.get(`/offers/${offer.id}/application-counts`);
+
+  expect(response.body).toEqual({ submitted: 2, shortlisted: 0, accepted: 0, rejected: 1, withdrawn: 0 });
+});
+
+it('matches each applicant against the offer’s requirements', async () => {
+  const company = await createCompany(server);
+  const offer = await createOffer(server, { company, requiredQualifications: ['iso_9606_1_141', 'first_aid'] });
+  const { tradesperson } = await createApplication(server, { company, offer });
+  await tradesperson.client.put('/me/qualifications/iso_9606_1_141', {});
+  await createApplication(server, { company, offer });
+
+  const response = await company.client.get(`/offers/${offer.id}/applications`);
+
+  expect(response.body.items).toMatchObject([
+    { requirementMatch: { metCount: 0, totalCount: 2 } },
+    { requirementMatch: { metCount: 1, totalCount: 2 } },
+  ]);
 });

@@ -1,8 +1,12 @@
 import {
+  applicationCountsSchema,
   applicationInputSchema,
   applicationQuerySchema,
   applicationSchema,
   applicationSummarySchema,
+  bulkStatusResultSchema,
+  bulkStatusUpdateSchema,
+  noteInputSchema,
   statusUpdateSchema,
 } from '@fach/domain/applications/application-schemas';
 import { idParamsSchema } from '@fach/domain/ids/id-schemas';
@@ -11,8 +15,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { ApiServer } from '../../http/api-server.ts';
 import { getUser } from '../../http/authentication.ts';
 import { requireOwnOffer } from '../offers/offer-queries.ts';
-import { getApplication, listApplications } from './application-queries.ts';
-import { changeApplicationStatus } from './change-application-status.ts';
+import { countApplicationsByStatus, getApplication, listApplications, saveCompanyNote } from './application-queries.ts';
+import { changeApplicationStatus, changeApplicationStatuses } from './change-application-status.ts';
+import { markApplicationOpened } from './mark-application-opened.ts';
 import { submitApplication } from './submit-application.ts';
 
 const applicationPageSchema = createPageSchema(applicationSummarySchema);
@@ -34,6 +39,16 @@ export function registerApplicationRoutes(server: ApiServer, dependencies: Depen
     handler: (request) => listApplications(dependencies, getUser(request), request.query),
   });
 
+  server.patch('/applications', {
+    config: { access: 'company' },
+    schema: { body: bulkStatusUpdateSchema, response: { 200: bulkStatusResultSchema } },
+    handler: (request) => {
+      const { applicationIds, status: toStatus, rejectionReason } = request.body;
+      const user = getUser(request);
+      return changeApplicationStatuses(dependencies, { applicationIds, user, toStatus, rejectionReason });
+    },
+  });
+
   server.get('/offers/:id/applications', {
     config: { access: 'company' },
     schema: { params: idParamsSchema, querystring: applicationQuerySchema, response: { 200: applicationPageSchema } },
@@ -44,10 +59,23 @@ export function registerApplicationRoutes(server: ApiServer, dependencies: Depen
     },
   });
 
+  server.get('/offers/:id/application-counts', {
+    config: { access: 'company' },
+    schema: { params: idParamsSchema, response: { 200: applicationCountsSchema } },
+    handler: async (request) => {
+      await requireOwnOffer(dependencies.database, getUser(request).id, request.params.id);
+      return countApplicationsByStatus(dependencies.database, request.params.id);
+    },
+  });
+
   server.get('/applications/:id', {
     config: { access: 'authenticated' },
     schema: { params: idParamsSchema, response: { 200: applicationSchema } },
-    handler: (request) => getApplication(dependencies, getUser(request), request.params.id),
+    handler: async (request) => {
+      const user = getUser(request);
+      await markApplicationOpened(dependencies, user, request.params.id);
+      return getApplication(dependencies, user, request.params.id);
+    },
   });
 
   server.patch('/applications/:id', {
@@ -56,8 +84,19 @@ export function registerApplicationRoutes(server: ApiServer, dependencies: Depen
     handler: async (request) => {
       const user = getUser(request);
       const applicationId = request.params.id;
-      await changeApplicationStatus(dependencies, { applicationId, user, toStatus: request.body.status });
+      const { status: toStatus, rejectionReason } = request.body;
+      await changeApplicationStatus(dependencies, { applicationId, user, toStatus, rejectionReason });
       return getApplication(dependencies, user, applicationId);
+    },
+  });
+
+  server.put('/applications/:id/note', {
+    config: { access: 'company' },
+    schema: { params: idParamsSchema, body: noteInputSchema, response: { 200: applicationSchema } },
+    handler: async (request) => {
+      const company = getUser(request);
+      await saveCompanyNote(dependencies.database, company.id, request.params.id, request.body.text);
+      return getApplication(dependencies, company, request.params.id);
     },
   });
 }

@@ -4,6 +4,9 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limits.ts';
+import { trackEvent } from '../accounts/track-event.ts';
+import { attachCv } from '../cv/cv-queries.ts';
+import { createNotifications } from '../notifications/create-notifications.ts';
 import { canViewOffer } from '../offers/can-view-offer.ts';
 
 const APPLICATION_LIMIT: RateLimit = { name: 'applications_per_day', maxCount: 100, window: { days: 1 } };
@@ -21,8 +24,27 @@ async function requireCompleteProfile(transaction: Database, tradespersonId: str
   }
 }
 
+/** The share lock makes a concurrent close wait, so no application arrives after the offer has closed. */
+async function lockOpenOffer(
+  transaction: Database,
+  tradespersonId: string,
+  offerId: string,
+): Promise<{ companyId: string }> {
+  const offer = await transaction
+    .selectFrom('offers')
+    .select(['companyId', 'status'])
+    .where('id', '=', offerId)
+    .where(canViewOffer(tradespersonId))
+    .forShare()
+    .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
+  if (offer.status === 'closed') {
+    throw new ApiError('offer_closed', `offer ${offerId} is closed`);
+  }
+  return offer;
+}
+
 /** Returns the application's id. */
-export function submitApplication(
+export async function submitApplication(
   dependencies: Dependencies,
   tradespersonId: string,
   input: ApplicationInput,
@@ -30,32 +52,13 @@ export function submitApplication(
   const { offerId, coverNote } = input;
   const now = dependencies.clock.getNow();
 
-  return dependencies.database.transaction().execute(async (transaction) => {
+  const applicationId = await dependencies.database.transaction().execute(async (transaction) => {
     await requireCompleteProfile(transaction, tradespersonId);
+    const { companyId } = await lockOpenOffer(transaction, tradespersonId, offerId);
 
-    // The share lock makes a concurrent close wait, so no application arrives after the offer has closed.
-    const offer = await transaction
-      .selectFrom('offers')
-      .select(['companyId', 'status'])
-      .where('id', '=', offerId)
-      .where(canViewOffer(tradespersonId))
-      .forShare()
-      .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
-    if (offer.status === 'closed') {
-      throw new ApiError('offer_closed', `offer ${offerId} is closed`);
-    }
-
-    const { id: applicationId } = await transaction
+    const { id } = await transaction
       .insertInto('applications')
-      .values({
-        offerId,
-        companyId: offer.companyId,
-        tradespersonId,
-        coverNote,
-        status: 'submitted',
-        createdAt: now,
-        updatedAt: now,
-      })
+      .values({ offerId, companyId, tradespersonId, coverNote, status: 'submitted', createdAt: now, updatedAt: now })
       .onConflict((conflict) => conflict.columns(['tradespersonId', 'offerId']).doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(
@@ -63,9 +66,22 @@ export function submitApplication(
       );
     await transaction
       .insertInto('applicationEvents')
-      .values({ applicationId, toStatus: 'submitted', createdAt: now })
+      .values({ applicationId: id, toStatus: 'submitted', createdAt: now })
       .execute();
+    if (input.attachCv) {
+      await attachCv(transaction, id, tradespersonId);
+    }
     await consumeRateLimit(transaction, APPLICATION_LIMIT, tradespersonId, now);
-    return applicationId;
+    await createNotifications(transaction, now, [
+      { userId: companyId, data: { type: 'application_status', applicationId: id } },
+    ]);
+    return id;
   });
+
+  await trackEvent(dependencies, {
+    name: 'application_submitted',
+    userId: tradespersonId,
+    properties: { applicationId, offerId },
+  });
+  return applicationId;
 }

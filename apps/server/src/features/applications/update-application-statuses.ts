@@ -6,6 +6,7 @@ import {
 import { type Expression, sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Viewer } from '../accounts/viewer.ts';
+import { createNotifications } from '../notifications/create-notifications.ts';
 import { canContact, isApplicationParty, selectOtherPartyId } from './application-access.ts';
 
 export interface StatusChange {
@@ -25,7 +26,7 @@ export async function updateApplicationStatuses(
   condition: Expression<boolean> = sql.lit(true),
 ): Promise<string[]> {
   const fromStatuses = user.role ? getPreviousStatuses(toStatus, user.role) : [];
-  const recipientId = selectOtherPartyId(user);
+  const otherPartyId = selectOtherPartyId(user);
   const respondedAt = user.role === 'company' ? sql<string>`coalesce(responded_at, ${now})` : undefined;
 
   const applications = await transaction
@@ -50,8 +51,15 @@ export async function updateApplicationStatuses(
     .from('locked')
     .set({ status: toStatus, rejectionReason, respondedAt, updatedAt: now })
     .whereRef('applications.id', '=', 'locked.id')
-    .returning(['applications.id', recipientId.as('recipientId'), canContact(user.id, recipientId).as('canNotify')])
+    .returning(['applications.id', otherPartyId.as('recipientId'), canContact(user.id, otherPartyId).as('canNotify')])
     .execute();
 
+  await createNotifications(
+    transaction,
+    now,
+    applications
+      .filter((application) => application.canNotify)
+      .map(({ id, recipientId }) => ({ userId: recipientId, data: { type: 'application_status', applicationId: id } })),
+  );
   return applications.map((application) => application.id);
 }

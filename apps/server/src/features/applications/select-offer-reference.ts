@@ -1,0 +1,14 @@
+import type { OfferReference } from '@fach/domain/applications/application-schemas';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { QueryContext } from '../../dependencies.ts';
+import { selectCompanySummary } from '../companies/company-queries.ts';
+
+export function selectOfferReference(context: QueryContext, offerId: Expression<string>): RawBuilder<OfferReference> {
+  const offer = context.database
+    .selectFrom('offers')
+    .select(['id', 'title', 'trade', 'city', 'status'])
+    .select(selectCompanySummary(context, sql.ref('offers.companyId')).as('company'))
+    .where('id', '=', offerId);
+  return jsonObjectFrom(offer).$notNull();
+}
