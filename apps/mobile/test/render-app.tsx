@@ -10,10 +10,10 @@ import { createTestDevice } from './create-test-device.tsx';
 
 const routeContext = requireContext(nodePath.join(__dirname, '../src/app'));
 
-/** Launches the app, signed in as `user` and in that user's language if one is given, and then opens `path`. */
+/** Launches the app at `launchPath`, signed in as `user` and in that user's language if given, then opens `path`. */
 export async function renderApp(
   server,
-  { user, path, device = createTestDevice(server, { languageTag: user?.locale }) } = {},
+  { user, path, launchPath = '/', device = createTestDevice(server, { languageTag: user?.locale }) } = {},
 ) {
   if (user) {
     await saveSession(device, { token: user.token, user: userSchema.parse(user) });
@@ -25,7 +25,7 @@ export async function renderApp(
 
   const { unmount } = await render(
     <AppProviders dependencies={device} services={services}>
-      <ExpoRoot context={routeContext} location="/" />
+      <ExpoRoot context={routeContext} location={launchPath} />
     </AppProviders>,
   );
   if (path) {

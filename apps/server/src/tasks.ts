@@ -3,6 +3,7 @@ import { FILE_TASKS } from './features/files/file-tasks.ts';
 import { JOB_ALERT_TASKS } from './features/job-alerts/job-alert-tasks.ts';
 import { MODERATION_TASKS } from './features/moderation/moderation-tasks.ts';
 import { NOTIFICATION_TASKS } from './features/notifications/notification-tasks.ts';
+import { INDEX_COMPANY_OFFERS_TASK } from './features/offer-search/index-offers.ts';
 import { OFFER_TASKS } from './features/offers/offer-tasks.ts';
 import { PROFILE_VIEW_TASKS } from './features/profile-views/profile-view-tasks.ts';
 import { QUALIFICATION_TASKS } from './features/qualifications/qualification-tasks.ts';
@@ -13,6 +14,7 @@ import type { Task } from './jobs/task.ts';
 export const TASKS: Task[] = [
   ...APPLICATION_TASKS,
   ...FILE_TASKS,
+  INDEX_COMPANY_OFFERS_TASK,
   ...JOB_ALERT_TASKS,
   ...MODERATION_TASKS,
   ...NOTIFICATION_TASKS,

@@ -4,6 +4,8 @@ import type { Task } from './task.ts';
 
 interface JobOptions {
   runAt?: Date;
+  /** Jobs of one named queue run one at a time, across all workers. */
+  queueName?: string;
   /** At most one waiting job has this key. Enqueueing another replaces its payload and keeps its `runAt`. */
   jobKey?: string;
 }
@@ -21,6 +23,7 @@ export async function enqueueJob<Payload extends object>(
       payload => ${payload},
       max_attempts => ${task.maxAttemptCount ?? null},
       priority => ${task.priority ?? null},
+      queue_name => ${options.queueName ?? null},
       run_at => ${options.runAt ?? null},
       job_key => ${options.jobKey ?? null},
       job_key_mode => 'preserve_run_at'
