@@ -1,0 +1,40 @@
+import type { Locality } from '@fach/domain/localities/locality-schemas';
+import type { Page } from '@fach/domain/pagination/page-schemas';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useShowError } from '../../api/use-show-error.ts';
+import { useDependencies } from '../../ports/dependencies.ts';
+import type { PositionFailure } from '../../ports/geolocation.ts';
+import { useServices } from '../../services/services.ts';
+import { showToast } from '../../ui/toast.tsx';
+
+/** About one kilometre. A more exact position never leaves the phone. */
+const COORDINATE_DECIMAL_COUNT = 2;
+
+/** Resolves to the locality nearest to the device, or to null after telling the user why there is none. */
+export function useNearestLocalityMutation(): UseMutationResult<Locality | null, Error, void> {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const { geolocation } = useDependencies();
+  const showError = useShowError();
+
+  function reportFailure(failure: PositionFailure | 'outsideArea'): null {
+    showToast('error', t(`localities.failures.${failure}`));
+    return null;
+  }
+
+  return useMutation({
+    mutationFn: async () => {
+      const position = await geolocation.getCoarsePosition();
+      if (typeof position === 'string') {
+        return reportFailure(position);
+      }
+      const { items } = await api.get<Page<Locality>>('/localities', {
+        latitude: position.latitude.toFixed(COORDINATE_DECIMAL_COUNT),
+        longitude: position.longitude.toFixed(COORDINATE_DECIMAL_COUNT),
+      });
+      return items[0] ?? reportFailure('outsideArea');
+    },
+    onError: showError,
+  });
+}
