@@ -19,20 +19,6 @@ interface LocationValues {
   localityId?: number | null;
 }
 
-interface LocationController<Value> {
-  value: Value | null;
-  errorMessage: string | undefined;
-  setValue: (value: Value | null) => void;
-}
-
-function useLocationController<Values extends LocationValues, Name extends keyof LocationValues>(
-  control: Control<Values, unknown, FieldValues>,
-  name: Name,
-): LocationController<NonNullable<LocationValues[Name]>> {
-  const { field, fieldState } = useController({ control, name: name as string as FieldPath<Values> });
-  return { value: field.value ?? null, errorMessage: fieldState.error?.message, setValue: field.onChange };
-}
-
 /** Sets the form's `city`, `region` and `localityId`. For a city that is not listed, it asks for the nearest locality. */
 export function LocalityField<Values extends LocationValues>({
   control,
@@ -42,42 +28,50 @@ export function LocalityField<Values extends LocationValues>({
   const { t } = useTranslation();
   const locale = useLocale();
   const { queryClient } = useServices();
-  const city = useLocationController(control, 'city');
-  const region = useLocationController(control, 'region');
-  const localityId = useLocationController(control, 'localityId');
-  const locality = useLocalityQuery(localityId.value).data;
+  // Control is invariant in its values, although every form that passes one has these three fields.
+  const locationControl = control as unknown as Control<LocationValues>;
+  const { field: city, fieldState: cityState } = useController({ control: locationControl, name: 'city' });
+  const { field: region, fieldState: regionState } = useController({ control: locationControl, name: 'region' });
+  const { field: localityId, fieldState: localityState } = useController({
+    control: locationControl,
+    name: 'localityId',
+  });
+  const locality = useLocalityQuery(localityId.value ?? null).data;
   const [sheetStep, setSheetStep] = useState<'city' | 'nearest' | null>(null);
 
   const cityName = city.value ?? '';
-  const isUnlisted = cityName !== '' && (locality ? locality.name !== cityName : localityId.value === null);
-  const localityError = localityId.errorMessage ?? region.errorMessage;
+  const isUnlisted = cityName !== '' && (locality ? locality.name !== cityName : !localityId.value);
+  const localityError = (localityState.error ?? regionState.error)?.message;
   const nearestHint = t('localities.nearestHint', { name: cityName });
 
   function selectLocality(name: string, selectedLocality: Locality): void {
     queryClient.setQueryData(getLocalityQueryKey(selectedLocality.id), selectedLocality);
-    city.setValue(name);
-    region.setValue(selectedLocality.region);
-    localityId.setValue(selectedLocality.id);
+    city.onChange(name);
+    region.onChange(selectedLocality.region);
+    localityId.onChange(selectedLocality.id);
     setSheetStep(null);
   }
 
   function selectUnlistedCity(name: string): void {
-    city.setValue(name);
-    region.setValue(null);
-    localityId.setValue(null);
+    city.onChange(name);
+    region.onChange(null);
+    localityId.onChange(null);
     setSheetStep('nearest');
   }
 
   return (
     <>
-      <Field label={t('common.city')} errorMessage={city.errorMessage ?? (isUnlisted ? undefined : localityError)}>
+      <Field
+        label={t('common.city')}
+        errorMessage={cityState.error?.message ?? (isUnlisted ? undefined : localityError)}
+      >
         <SelectButton
           label={t('common.city')}
           valueText={
             cityName && region.value ? formatLocation({ city: cityName, region: region.value }, locale) : cityName
           }
           icon={MapPin}
-          hasError={city.errorMessage !== undefined}
+          hasError={cityState.invalid}
           onPress={() => setSheetStep('city')}
         />
       </Field>

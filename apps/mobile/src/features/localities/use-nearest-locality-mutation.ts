@@ -35,6 +35,6 @@ export function useNearestLocalityMutation(): UseMutationResult<Locality | null,
       });
       return items[0] ?? reportFailure('outsideArea');
     },
-    onError: showError,
+    onError: (error: Error) => showError(error),
   });
 }
