@@ -65,6 +65,7 @@ it.each([
   ['put', '', OFFER_INPUT],
   ['post', '/close', undefined],
   ['post', '/reopen', undefined],
+  ['post', '/extend', undefined],
 ])('returns 404 to another company for %s /offers/:id%s', async (method, suffix, body) => {
   const offer = await createOffer(server);
   const otherCompany = await createCompany(server);

@@ -62,3 +62,16 @@ it('refuses the 101st offer of a day', async () => {
 
   expect((await company.client.post('/offers', OFFER_INPUT)).body).toMatchObject({ code: 'rate_limited', limit: 100 });
 });
+
+it('tracks offer_created once for a repeated request', async () => {
+  const company = await createCompany(server);
+  await company.client.patch('/me', { analyticsConsent: true });
+  const id = randomUUID();
+
+  await createOffer(server, { company, id });
+  await createOffer(server, { company, id });
+
+  expect(server.analytics.capturedEvents).toMatchObject([
+    { name: 'offer_created', userId: company.id, properties: { offerId: id } },
+  ]);
+});
