@@ -1,6 +1,7 @@
 import type { CompanyProfileInput } from '@fach/domain/companies/company-schemas';
 import type { Database } from '../../database/database.ts';
 import { resolveLocality } from '../localities/resolve-locality.ts';
+import { indexCompanyOffers } from '../offer-search/index-offers.ts';
 import { parsePhoneNumber } from '../profiles/parse-phone-number.ts';
 import { resetVerificationOnChange } from '../verifications/reset-verification-on-change.ts';
 import { parseTaxId } from './parse-tax-id.ts';
@@ -19,10 +20,18 @@ export async function saveCompanyProfile(
 
   await database.transaction().execute(async (transaction) => {
     await resetVerificationOnChange(transaction, companyId, columns);
+    const previousProfile = await transaction
+      .selectFrom('companyProfiles')
+      .select('name')
+      .where('userId', '=', companyId)
+      .executeTakeFirst();
     await transaction
       .insertInto('companyProfiles')
       .values({ ...columns, userId: companyId })
       .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
       .execute();
+    if (previousProfile && previousProfile.name !== columns.name) {
+      await indexCompanyOffers(transaction, companyId);
+    }
   });
 }

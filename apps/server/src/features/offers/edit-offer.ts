@@ -1,5 +1,6 @@
 import type { OfferInput } from '@fach/domain/offers/offer-schemas';
 import type { Dependencies } from '../../dependencies.ts';
+import { indexOffer } from '../offer-search/index-offers.ts';
 import { lockOwnOffer } from './offer-queries.ts';
 import { toOfferColumns } from './to-offer-columns.ts';
 
@@ -17,5 +18,6 @@ export async function editOffer(
       .set({ ...columns, updatedAt: clock.getNow() })
       .where('id', '=', offerId)
       .execute();
+    await indexOffer(transaction, offerId);
   });
 }

@@ -7,6 +7,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limits.ts';
 import { trackEvent } from '../accounts/track-event.ts';
+import { enqueueAlertMatching } from '../job-alerts/job-alert-tasks.ts';
+import { indexOffer } from '../offer-search/index-offers.ts';
 import { requireOwnOffer } from './offer-queries.ts';
 import { toOfferColumns } from './to-offer-columns.ts';
 
@@ -54,6 +56,8 @@ export async function publishOffer(dependencies: Dependencies, companyId: string
       return false;
     }
     await consumeRateLimit(transaction, OFFER_LIMIT, companyId, now);
+    await indexOffer(transaction, id);
+    await enqueueAlertMatching(transaction, id);
     return true;
   });
 
