@@ -7,7 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   '@formatjs',
   '@hookform',
