@@ -77,6 +77,9 @@ const config: ExpoConfig = {
     appStoreUrl: environment.APP_STORE_URL,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !isProductionBuild },
+    },
   },
   android: {
     package: APPLICATION_ID,

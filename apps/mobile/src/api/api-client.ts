@@ -19,9 +19,10 @@ export interface ApiClient {
   sendRequest: <Result>(path: string, transport: Transport) => Promise<Result>;
 }
 
-interface ApiClientOptions extends Pick<Dependencies, 'apiUrl' | 'fetch'> {
+interface ApiClientOptions extends Pick<Dependencies, 'apiUrl' | 'appVersion' | 'fetch'> {
   getToken: () => string | undefined;
   onSessionRejected: (error: ApiError) => void;
+  onUpdateRequired: () => void;
 }
 
 function formatQueryString(parameters: QueryParameters): string {
@@ -31,10 +32,12 @@ function formatQueryString(parameters: QueryParameters): string {
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
-export function createApiClient({ apiUrl, fetch, getToken, onSessionRejected }: ApiClientOptions): ApiClient {
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { apiUrl, appVersion, fetch, getToken, onSessionRejected, onUpdateRequired } = options;
+
   async function sendRequest<Result>(path: string, transport: Transport): Promise<Result> {
     const token = getToken();
-    const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+    const headers = { 'x-app-version': appVersion, ...(token && { authorization: `Bearer ${token}` }) };
     const { status, body } = await transport(apiUrl + path, headers).catch((cause: unknown) => {
       throw new NetworkError('the request received no complete response', { cause });
     });
@@ -46,6 +49,9 @@ export function createApiClient({ apiUrl, fetch, getToken, onSessionRejected }: 
     // A late response to an earlier session must not end the current one.
     if (token && token === getToken() && hasErrorCode(error, 'unauthenticated', 'account_suspended')) {
       onSessionRejected(error);
+    }
+    if (hasErrorCode(error, 'app_update_required')) {
+      onUpdateRequired();
     }
     throw error;
   }

@@ -29,6 +29,7 @@ export function createQueryClient(onRefreshError: (error: Error) => void): Query
       queries: {
         staleTime: STALE_TIME_MS,
         gcTime: MAX_CACHE_AGE_MS,
+        refetchOnReconnect: 'always',
         retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTemporaryError(error),
       },
       // By default an offline mutation pauses, and would be sent when the user no longer expects it.

@@ -1,12 +1,18 @@
 import { DarkTheme, DefaultTheme, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { useColorScheme } from 'react-native';
 import { useLocaleSync } from '../features/accounts/use-locale-sync.ts';
+import { UpdateScreen } from '../features/app-update/update-screen.tsx';
+import { DeferOfferActionContext } from '../features/sign-in/offer-action.ts';
+import { useDeferOfferAction } from '../features/sign-in/use-defer-offer-action.ts';
+import { useSession } from '../features/sign-in/use-session.ts';
 import { useDependencies } from '../ports/dependencies.ts';
+import { useServices } from '../services/services.ts';
 import { useColors } from '../ui/theme.ts';
 import { ToastHost } from '../ui/toast.tsx';
 import { RootStack } from './root-stack.tsx';
+import { useResetStackOnUserChange } from './use-reset-stack-on-user-change.ts';
 
 function useNavigationTheme(): Theme {
   const { primary, background, text, border, danger } = useColors();
@@ -15,17 +21,31 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootLayout(): ReactNode {
-  const { hideSplashScreen } = useDependencies();
+  const { errorReporter, hideSplashScreen } = useDependencies();
+  const { updateStore } = useServices();
   const theme = useNavigationTheme();
+  const userId = useSession()?.user.id;
+  const isUpdateRequired = useSyncExternalStore(updateStore.subscribe, updateStore.isUpdateRequired);
+
   useLocaleSync();
+  // The order of these two matters: a deferred action opens its offer after the stack is reset.
+  useResetStackOnUserChange();
+  const deferOfferAction = useDeferOfferAction();
+
   useEffect(() => {
     hideSplashScreen();
   }, [hideSplashScreen]);
 
+  useEffect(() => {
+    errorReporter.setUserId(userId);
+  }, [errorReporter, userId]);
+
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
-      <RootStack />
+      <DeferOfferActionContext value={deferOfferAction}>
+        {isUpdateRequired ? <UpdateScreen /> : <RootStack />}
+      </DeferOfferActionContext>
       <ToastHost />
     </ThemeProvider>
   );

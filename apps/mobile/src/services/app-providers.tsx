@@ -15,7 +15,7 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ dependencies, services, children }: AppProvidersProps): ReactNode {
-  const { network, storage } = dependencies;
+  const { network } = dependencies;
   const { i18n, queryClient, sessionStore } = services;
 
   // A layout effect runs before the screens subscribe to their queries.
@@ -27,8 +27,8 @@ export function AppProviders({ dependencies, services, children }: AppProvidersP
   }, []);
 
   useEffect(
-    () => persistQueryCache(queryClient, storage, () => sessionStore.getSession()?.user.id),
-    [queryClient, storage, sessionStore],
+    () => persistQueryCache(dependencies, queryClient, () => sessionStore.getSession()?.user.id),
+    [dependencies, queryClient, sessionStore],
   );
 
   return (

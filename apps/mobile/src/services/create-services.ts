@@ -2,6 +2,7 @@ import { createApiClient } from '../api/api-client.ts';
 import { restoreQueryCache } from '../api/cache-persistence.ts';
 import { createQueryClient } from '../api/create-query-client.ts';
 import { getErrorMessage } from '../api/get-error-message.ts';
+import { createUpdateStore } from '../features/app-update/update-store.ts';
 import { loadSessionStore } from '../features/sign-in/session-store.ts';
 import { createI18n } from '../i18n/create-i18n.ts';
 import { loadLocale } from '../i18n/stored-locale.ts';
@@ -19,6 +20,7 @@ export async function createServices(dependencies: Dependencies): Promise<Servic
 
   const queryClient = createQueryClient(showError);
   const sessionStore = await loadSessionStore(dependencies, queryClient);
+  const updateStore = createUpdateStore();
   const api = createApiClient({
     ...dependencies,
     getToken: () => sessionStore.getSession()?.token,
@@ -26,11 +28,12 @@ export async function createServices(dependencies: Dependencies): Promise<Servic
       showError(error);
       void sessionStore.expireSession();
     },
+    onUpdateRequired: updateStore.requireUpdate,
   });
 
   const session = sessionStore.getSession();
   if (session) {
-    await restoreQueryCache(queryClient, dependencies.storage, session.user.id);
+    await restoreQueryCache(dependencies, queryClient, session.user.id);
   }
-  return { i18n, sessionStore, api, queryClient };
+  return { i18n, sessionStore, updateStore, api, queryClient };
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { OptionRow } from '../../ui/option-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -11,6 +12,7 @@ import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SignOutButton } from '../sign-in/sign-out-button.tsx';
 import { useSession } from '../sign-in/use-session.ts';
+import { DeleteAccountButton } from './delete-account-button.tsx';
 import { useChooseRoleMutation } from './use-choose-role-mutation.ts';
 
 export function RoleScreen(): ReactNode {
@@ -57,7 +59,10 @@ export function RoleScreen(): ReactNode {
           isChecked={isDisclaimerAccepted}
           onPress={() => setIsDisclaimerAccepted(!isDisclaimerAccepted)}
         />
-        <SignOutButton variant="link" />
+        <Row isWrapping justify="space-around">
+          <SignOutButton variant="link" />
+          <DeleteAccountButton variant="link" />
+        </Row>
       </ScrollContent>
     </Screen>
   );

@@ -1,13 +1,12 @@
 import {
   type Challenge,
   normalizeSignInCode,
-  type Session,
+  type SessionInput,
   sessionInputSchema,
 } from '@fach/domain/sign-in/sign-in-schemas';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services/services.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormLayout } from '../../ui/forms/form-layout.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
@@ -23,20 +22,18 @@ interface CodeFormProps {
   email: string;
   challenge: Challenge;
   isResent: boolean;
+  onSubmit: (input: SessionInput) => Promise<void>;
   onResend: () => Promise<void>;
   onChangeEmail: () => void;
 }
 
-export function CodeForm({ email, challenge, isResent, onResend, onChangeEmail }: CodeFormProps): ReactNode {
+export function CodeForm({ email, challenge, isResent, onSubmit, onResend, onChangeEmail }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
-  const { api, sessionStore } = useServices();
   const { challengeId, codeLength } = challenge;
   // An incomplete code is not sent, because it would use up one of the challenge's attempts.
   const schema = sessionInputSchema.extend({ code: sessionInputSchema.shape.code.min(codeLength) });
   const form = useSchemaForm(schema, { challengeId, code: '' });
-  const submission = useFormSubmission(form, async (input) =>
-    sessionStore.startSession(await api.post<Session>('/auth/sessions', input)),
-  );
+  const submission = useFormSubmission(form, onSubmit);
 
   const code = normalizeSignInCode(useWatch({ control: form.control, name: 'code' }));
   const submitCompleteCode = useEffectEvent(submission.submitForm);
@@ -45,7 +42,7 @@ export function CodeForm({ email, challenge, isResent, onResend, onChangeEmail }
   }, [code, codeLength]);
 
   return (
-    <FormLayout title={t('signIn.codeTitle')} submitLabel={t('signIn.submitCode')} submission={submission}>
+    <FormLayout title={t('signIn.codeTitle')} submitLabel={t('signIn.signIn')} submission={submission}>
       <Text color="textMuted">{t('signIn.codeIntroduction', { email, codeLength })}</Text>
       {isResent && <Notice message={t('signIn.useNewestEmail')} />}
       <TextField

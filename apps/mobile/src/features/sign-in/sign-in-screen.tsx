@@ -1,13 +1,19 @@
-import type { Challenge } from '@fach/domain/sign-in/sign-in-schemas';
-import { type ReactNode, useState } from 'react';
+import type { Challenge, Session, SessionInput } from '@fach/domain/sign-in/sign-in-schemas';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale.ts';
 import { useServices } from '../../services/services.ts';
 import { CodeForm } from './code-form.tsx';
 import { EmailForm } from './email-form.tsx';
+import { DeferOfferActionContext, offerActionSchema } from './offer-action.ts';
 
 export function SignInScreen(): ReactNode {
-  const { api } = useServices();
+  const { t } = useTranslation();
+  const { api, sessionStore } = useServices();
   const locale = useLocale();
+  const offerAction = offerActionSchema.safeParse(useLocalSearchParams()).data;
+  const deferOfferAction = use(DeferOfferActionContext);
   const [email, setEmail] = useState('');
   const [challenges, setChallenges] = useState<Challenge[]>([]);
   const newestChallenge = challenges.at(-1);
@@ -18,8 +24,15 @@ export function SignInScreen(): ReactNode {
     setChallenges([...challenges, challenge]);
   }
 
+  async function submitCode(input: SessionInput): Promise<void> {
+    const session = await api.post<Session>('/auth/sessions', input);
+    deferOfferAction(offerAction);
+    await sessionStore.startSession(session);
+  }
+
   if (!newestChallenge) {
-    return <EmailForm initialEmail={email} onSubmit={requestCode} />;
+    const notice = offerAction && t(`signIn.reasons.${offerAction.type}`);
+    return <EmailForm initialEmail={email} notice={notice} onSubmit={requestCode} />;
   }
   return (
     <CodeForm
@@ -27,6 +40,7 @@ export function SignInScreen(): ReactNode {
       email={email}
       challenge={newestChallenge}
       isResent={challenges.length > 1}
+      onSubmit={submitCode}
       onResend={() => requestCode(email)}
       onChangeEmail={() => setChallenges([])}
     />

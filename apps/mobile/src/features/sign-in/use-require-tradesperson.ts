@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
-import { use } from 'react';
 import { useServices } from '../../services/services.ts';
-import { type OfferAction, SetPendingOfferActionContext } from './pending-offer-action.ts';
+import type { OfferAction } from './offer-action.ts';
 
 /**
  * Returns a guard for an action on an offer. The guard returns true for a tradesperson. For a visitor it returns
@@ -10,14 +9,10 @@ import { type OfferAction, SetPendingOfferActionContext } from './pending-offer-
 export function useRequireTradesperson(): (action: OfferAction) => boolean {
   const router = useRouter();
   const { sessionStore } = useServices();
-  const setPendingAction = use(SetPendingOfferActionContext);
 
   return (action) => {
     const session = sessionStore.getSession();
-    if (!session) {
-      setPendingAction(action);
-      router.navigate('/sign-in');
-    }
+    if (!session) router.navigate({ pathname: '/sign-in', params: action });
     return session?.user.role === 'tradesperson';
   };
 }

@@ -44,6 +44,7 @@ export function WelcomeScreen(): ReactNode {
       </ScrollContent>
       <Footer bottomInset={insets.bottom}>
         <Button variant="accent" label={t('signIn.start')} onPress={() => router.navigate('/sign-in')} />
+        <Button label={t('signIn.browse')} onPress={() => router.navigate('/browse')} />
       </Footer>
     </Column>
   );

@@ -13,6 +13,11 @@ export function getUserById(database: Database, userId: string): Promise<User> {
     .executeTakeFirstOrThrow(() => createNotFoundError('user', userId));
 }
 
+export async function findUserIdByEmail(database: Database, email: string): Promise<string | undefined> {
+  const user = await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  return user?.id;
+}
+
 export async function updateUser(database: Database, userId: string, update: UserUpdate): Promise<void> {
   if (Object.keys(update).length > 0) {
     await database.updateTable('users').set(update).where('id', '=', userId).execute();

@@ -8,6 +8,12 @@ export const signIn = {
     followTitle: 'Wissen, woran Sie sind',
     followText: 'Jeder Schritt von der Bewerbung bis zur Zusage',
   },
+  browse: 'Erst Angebote ansehen',
+  back: 'Zurück',
+  reasons: {
+    apply: 'Melden Sie sich an, um sich zu bewerben. Danach geht es zurück zum Angebot.',
+    save: 'Melden Sie sich an, um sich das Angebot zu merken. Danach geht es zurück zum Angebot.',
+  },
   start: 'Anmelden oder registrieren',
   title: 'Anmelden',
   email: 'E-Mail-Adresse',
@@ -18,7 +24,7 @@ export const signIn = {
   codeIntroduction:
     'Wir haben einen {{codeLength}}-stelligen Code an {{email}} geschickt. Sehen Sie auch im Spam-Ordner nach.',
   code: 'Code',
-  submitCode: 'Anmelden',
+  signIn: 'Anmelden',
   resend: 'Neuen Code senden',
   resendIn: 'Neuer Code in {{seconds}} Sek.',
   useNewestEmail: 'Wir haben einen neuen Code geschickt. Verwenden Sie den aus der neuesten E-Mail.',

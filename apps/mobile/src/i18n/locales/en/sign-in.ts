@@ -8,6 +8,12 @@ export const signIn = {
     followTitle: 'Know where you stand',
     followText: 'Every step, from application to decision',
   },
+  browse: 'Browse offers first',
+  back: 'Back',
+  reasons: {
+    apply: 'Sign in to apply. We will then take you back to the offer.',
+    save: 'Sign in to save this offer. We will then take you back to it.',
+  },
   start: 'Sign in or register',
   title: 'Sign in',
   email: 'Email address',
@@ -17,7 +23,7 @@ export const signIn = {
   codeIntroduction:
     'We sent a {{codeLength}}-digit code to {{email}}. If you cannot find it, look in your spam folder.',
   code: 'Code',
-  submitCode: 'Sign in',
+  signIn: 'Sign in',
   resend: 'Send a new code',
   resendIn: 'New code in {{seconds}} s',
   useNewestEmail: 'We sent a new code. Use the one in the newest email.',

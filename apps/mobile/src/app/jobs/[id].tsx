@@ -1,0 +1,1 @@
+export { OfferLinkRedirect as default } from '../../navigation/offer-link-redirect.tsx';

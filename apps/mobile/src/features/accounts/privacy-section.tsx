@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../ui/list-card.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Section } from '../../ui/section.tsx';
+import { AnalyticsConsentRow } from './analytics-consent-row.tsx';
+
+export function PrivacySection(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Section title={t('accounts.privacy')}>
+      <ListCard>
+        <AnalyticsConsentRow />
+        <ListRow title={t('accounts.blockedAccounts')} onPress={() => router.navigate('/blocks')} />
+      </ListCard>
+    </Section>
+  );
+}

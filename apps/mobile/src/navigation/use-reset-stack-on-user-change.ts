@@ -1,0 +1,18 @@
+import { useRouter } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useSession } from '../features/sign-in/use-session.ts';
+import { getHomeRoute } from './get-home-route.ts';
+
+/** Leaves only the home screen after sign-in and sign-out. The route guards would keep public screens in the stack. */
+export function useResetStackOnUserChange(): void {
+  const router = useRouter();
+  const user = useSession()?.user;
+  const previousUserIdRef = useRef(user?.id);
+
+  useEffect(() => {
+    if (user?.id === previousUserIdRef.current) return;
+    previousUserIdRef.current = user?.id;
+    if (router.canDismiss()) router.dismissAll();
+    router.dismissTo(getHomeRoute(user).path);
+  }, [router, user]);
+}
