@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { languageLevelSchema, type LanguageSkill } from './languages.ts';
 import { findQualificationDefinition } from './qualification-catalogue.ts';
-import type { Qualification } from './qualification-schemas.ts';
+import { type Qualification, qualificationSchema } from './qualification-schemas.ts';
 
 const requirementStatusSchema = z.enum(['met', 'comparable', 'expired', 'missing']);
 export type RequirementStatus = z.infer<typeof requirementStatusSchema>;
+
+const heldQualificationSchema = qualificationSchema.pick({ code: true, validUntil: true });
+type HeldQualification = z.infer<typeof heldQualificationSchema>;
 
 const requirementSchema = z.object({
   /** A qualification's code, or a language's. */
@@ -12,6 +15,8 @@ const requirementSchema = z.object({
   status: requirementStatusSchema,
   /** The required level. Only a language has one. */
   level: languageLevelSchema.optional(),
+  /** The tradesperson's qualification that determines `status`. */
+  heldQualification: heldQualificationSchema.optional(),
 });
 export type Requirement = z.infer<typeof requirementSchema>;
 
@@ -27,8 +32,6 @@ interface OfferRequirements {
   requiredQualifications: string[];
   requiredLanguages: LanguageSkill[];
 }
-
-type HeldQualification = Pick<Qualification, 'code' | 'validUntil'>;
 
 /** What the match reads of a tradesperson. */
 export interface Credentials {
@@ -56,22 +59,27 @@ export function isComparableQualification(heldCode: string, requiredCode: string
   return comparableCodes.some((comparableCode) => coversQualification(heldCode, comparableCode));
 }
 
-function getQualificationStatus(
-  requiredCode: string,
-  qualifications: HeldQualification[],
-  today: string,
-): RequirementStatus {
-  const validQualifications = qualifications.filter((qualification) => !isExpired(qualification, today));
-  if (validQualifications.some(({ code }) => coversQualification(code, requiredCode))) return 'met';
-  if (validQualifications.some(({ code }) => isComparableQualification(code, requiredCode))) return 'comparable';
-  if (qualifications.some(({ code }) => coversQualification(code, requiredCode))) return 'expired';
-  return 'missing';
+function matchQualification(code: string, qualifications: HeldQualification[], today: string): Requirement {
+  const validQualifications = qualifications.filter((held) => !isExpired(held, today));
+
+  const coveringQualification = validQualifications.find((held) => coversQualification(held.code, code));
+  if (coveringQualification) return { code, status: 'met', heldQualification: coveringQualification };
+
+  const comparableQualification = validQualifications.find((held) => isComparableQualification(held.code, code));
+  if (comparableQualification) return { code, status: 'comparable', heldQualification: comparableQualification };
+
+  const expiredQualification = qualifications.find((held) => coversQualification(held.code, code));
+  if (expiredQualification) return { code, status: 'expired', heldQualification: expiredQualification };
+
+  return { code, status: 'missing' };
 }
 
-function getLanguageStatus(requiredSkill: LanguageSkill, skills: LanguageSkill[]): RequirementStatus {
+function matchLanguage({ language, level }: LanguageSkill, skills: LanguageSkill[]): Requirement {
   const levels = languageLevelSchema.options;
-  const skill = skills.find(({ language }) => language === requiredSkill.language);
-  return skill && levels.indexOf(skill.level) >= levels.indexOf(requiredSkill.level) ? 'met' : 'missing';
+  const isMet = skills.some(
+    (skill) => skill.language === language && levels.indexOf(skill.level) >= levels.indexOf(level),
+  );
+  return { code: language, status: isMet ? 'met' : 'missing', level };
 }
 
 export function isVocationalQualification(code: string): boolean {
@@ -84,16 +92,9 @@ export function matchRequirements(offer: OfferRequirements, credentials: Credent
     ? credentials.qualifications
     : credentials.qualifications.filter(({ code }) => !isVocationalQualification(code));
 
-  const requirements: Requirement[] = [
-    ...offer.requiredQualifications.map((code) => ({
-      code,
-      status: getQualificationStatus(code, qualifications, today),
-    })),
-    ...offer.requiredLanguages.map((skill) => ({
-      code: skill.language,
-      level: skill.level,
-      status: getLanguageStatus(skill, credentials.languages),
-    })),
+  const requirements = [
+    ...offer.requiredQualifications.map((code) => matchQualification(code, qualifications, today)),
+    ...offer.requiredLanguages.map((skill) => matchLanguage(skill, credentials.languages)),
   ];
   const metCount = requirements.filter(({ status }) => status === 'met').length;
   return { metCount, totalCount: requirements.length, requirements };

@@ -2,8 +2,8 @@ import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    -- A fan-out inserts thousands of rows at once, so each row costs one B-tree entry and no foreign key check.
-    -- user_id cannot dangle: a deleted account keeps its row in users.
+    -- A fan-out inserts thousands of rows at once, so the primary key also serves the inbox, and user_id has no
+    -- foreign key. A row that outlives its account holds only ids, and is purged with the others.
     create table notifications (
       user_id uuid not null,
       created_at timestamptz(3) not null,
@@ -16,7 +16,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_email_pending boolean not null,
       primary key (user_id, created_at, id)
     );
-    create index notifications_created_index on notifications using brin (created_at);
+    create index notifications_created_index on notifications (created_at);
     create index notifications_email_index on notifications (created_at, user_id) where is_email_pending;
 
     create table notification_settings (
@@ -36,5 +36,19 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index push_tokens_user_index on push_tokens (user_id) include (id);
     create index push_tokens_session_index on push_tokens (session_id);
+
+    create table push_batches (
+      id bigint generated always as identity primary key,
+      deliveries jsonb not null,
+      attempt_count integer not null default 0
+    );
+
+    create table push_tickets (
+      id bigint generated always as identity primary key,
+      receipt_id text not null,
+      delivery jsonb not null,
+      attempt_count integer not null,
+      created_at timestamptz(3) not null
+    );
   `.execute(database);
 }

@@ -1,4 +1,12 @@
-// SKELETON
-import type { Task } from '../../jobs/task.ts';
+import { z } from 'zod';
+import { defineTask, type Task } from '../../jobs/task.ts';
+import { sendExpiryReminders } from './send-expiry-reminders.ts';
 
-export const QUALIFICATION_TASKS: Task[] = [];
+const sendExpiryRemindersTask = defineTask({
+  name: 'send_expiry_reminders',
+  schedule: '0 8 * * *',
+  payloadSchema: z.object({}),
+  run: sendExpiryReminders,
+});
+
+export const QUALIFICATION_TASKS: Task[] = [sendExpiryRemindersTask];

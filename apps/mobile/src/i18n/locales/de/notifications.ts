@@ -1,2 +1,30 @@
-// SKELETON
-export const notifications = {};
+export const notifications = {
+  title: 'Mitteilungen',
+  titleWithCount: 'Mitteilungen, ungelesen: {{unreadCount}}',
+  unread: 'Neu',
+  markAllRead: 'Alle als gelesen markieren',
+  empty: {
+    title: 'Noch keine Mitteilungen',
+    message: 'Hier erscheint Neues zu Bewerbungen, Nachrichten und Angeboten.',
+    action: 'Mitteilungen einstellen',
+  },
+  types: {
+    application_status: 'Bewerbungen',
+    message: 'Nachrichten',
+    invitation: 'Einladungen',
+    job_alert: 'Suchaufträge',
+    offer_closed: 'Geschlossene Angebote',
+    qualification_expiring: 'Ablaufende Nachweise',
+    document_expiring: 'Ablaufende Dokumente',
+    invitation_declined: 'Abgelehnte Einladungen',
+    applications_waiting: 'Wartende Bewerbungen',
+    offer_expiring: 'Ablaufende Angebote',
+  },
+  emailDigest: 'Per E-Mail erinnern',
+  emailDigestDescription: 'Ungelesene Mitteilungen, höchstens einmal pro Stunde.',
+  permission: {
+    hint: 'Mitteilungen sind auf diesem Handy ausgeschaltet. Sie finden sie nur unter der Glocke in der App.',
+    request: 'Mitteilungen einschalten',
+    openSettings: 'Handy-Einstellungen öffnen',
+  },
+};

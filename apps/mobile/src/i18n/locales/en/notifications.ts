@@ -1,2 +1,30 @@
-// SKELETON
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  titleWithCount: 'Notifications, unread: {{unreadCount}}',
+  unread: 'New',
+  markAllRead: 'Mark all as read',
+  empty: {
+    title: 'No notifications yet',
+    message: 'News about applications, messages and offers will appear here.',
+    action: 'Notification settings',
+  },
+  types: {
+    application_status: 'Applications',
+    message: 'Messages',
+    invitation: 'Invitations',
+    job_alert: 'Job alerts',
+    offer_closed: 'Closed offers',
+    qualification_expiring: 'Expiring qualifications',
+    document_expiring: 'Expiring documents',
+    invitation_declined: 'Declined invitations',
+    applications_waiting: 'Waiting applicants',
+    offer_expiring: 'Expiring offers',
+  },
+  emailDigest: 'Email me what I miss',
+  emailDigestDescription: 'Unread notifications, at most once an hour.',
+  permission: {
+    hint: 'Notifications are turned off on this phone. You will find them only under the bell in the app.',
+    request: 'Turn on notifications',
+    openSettings: 'Open phone settings',
+  },
+};

@@ -1,2 +1,30 @@
-// SKELETON
-export const notifications = {};
+export const notifications = {
+  title: 'Powiadomienia',
+  titleWithCount: 'Powiadomienia, nieprzeczytane: {{unreadCount}}',
+  unread: 'Nowe',
+  markAllRead: 'Oznacz jako przeczytane',
+  empty: {
+    title: 'Nie masz jeszcze powiadomień',
+    message: 'Tu pojawią się informacje o aplikacjach, wiadomościach i ofertach.',
+    action: 'Ustawienia powiadomień',
+  },
+  types: {
+    application_status: 'Aplikacje',
+    message: 'Wiadomości',
+    invitation: 'Zaproszenia',
+    job_alert: 'Alerty o ofertach',
+    offer_closed: 'Zamknięte oferty',
+    qualification_expiring: 'Wygasające uprawnienia',
+    document_expiring: 'Wygasające dokumenty',
+    invitation_declined: 'Odrzucone zaproszenia',
+    applications_waiting: 'Oczekujący kandydaci',
+    offer_expiring: 'Wygasające oferty',
+  },
+  emailDigest: 'Przypominaj e-mailem',
+  emailDigestDescription: 'Nieprzeczytane powiadomienia, najwyżej raz na godzinę.',
+  permission: {
+    hint: 'Powiadomienia w tym telefonie są wyłączone. Znajdziesz je tylko pod dzwonkiem w aplikacji.',
+    request: 'Włącz powiadomienia',
+    openSettings: 'Otwórz ustawienia telefonu',
+  },
+};

@@ -1,0 +1,1 @@
+export { QualificationScreen as default } from '../../features/qualifications/qualification-screen.tsx';
