@@ -1,3 +1,4 @@
+import { ACCOUNT_TASKS } from './features/accounts/account-tasks.ts';
 import { APPLICATION_TASKS } from './features/applications/application-tasks.ts';
 import { FILE_TASKS } from './features/files/file-tasks.ts';
 import { JOB_ALERT_TASKS } from './features/job-alerts/job-alert-tasks.ts';
@@ -12,6 +13,7 @@ import { RATE_LIMIT_TASKS } from './http/rate-limit-tasks.ts';
 import type { Task } from './jobs/task.ts';
 
 export const TASKS: Task[] = [
+  ...ACCOUNT_TASKS,
   ...APPLICATION_TASKS,
   ...FILE_TASKS,
   INDEX_COMPANY_OFFERS_TASK,
