@@ -17,6 +17,8 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?
 
 interface ButtonProps extends ActionProps {
   label: string;
+  /** Replaces `label` for a screen reader. */
+  accessibleLabel?: string;
   /** A screen has one `accent` button, for its main action. */
   variant?: ButtonVariant;
   icon?: IconSource;
@@ -27,6 +29,7 @@ interface ButtonProps extends ActionProps {
 
 export function Button({
   label,
+  accessibleLabel,
   variant = 'outline',
   icon,
   isLoading = false,
@@ -39,7 +42,7 @@ export function Button({
   return (
     <Touchable
       {...props}
-      aria-label={label}
+      aria-label={accessibleLabel ?? label}
       aria-busy={isLoading}
       disabled={isLoading || disabled}
       style={[

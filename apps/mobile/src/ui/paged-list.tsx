@@ -14,9 +14,11 @@ interface PagedListProps<Item> {
   /** Scrolls with the items. */
   header?: ReactNode;
   emptyState: ReactNode;
+  /** Refreshes the screen's other data together with the list. */
+  onRefresh?: () => Promise<unknown>;
 }
 
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
+export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   if (query.isFetching) return <ActivityIndicator aria-label={t('common.loading')} />;
@@ -28,8 +30,9 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   header,
   emptyState,
+  onRefresh,
 }: PagedListProps<Item>): ReactNode {
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   return (
     <FlashList
       {...refreshProps}

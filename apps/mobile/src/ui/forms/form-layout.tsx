@@ -17,11 +17,13 @@ export interface FormLayoutProps {
   title: string;
   submitLabel: string;
   submission: FormSubmission;
+  /** Stays visible above the submit button. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Scrolling fields above a submit button. The button and the focused field stay above the keyboard. */
-export function FormLayout({ title, submitLabel, submission, children }: FormLayoutProps): ReactNode {
+export function FormLayout({ title, submitLabel, submission, footer, children }: FormLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -40,6 +42,7 @@ export function FormLayout({ title, submitLabel, submission, children }: FormLay
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <Footer bottomInset={insets.bottom}>
+          {footer}
           {submission.errorMessage && <Notice tone="danger" message={submission.errorMessage} />}
           <Button
             variant="accent"
