@@ -23,17 +23,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null,
       check ((availability is not distinct from 'available_from') = (available_from is not null))
     );
-
-    create index profiles_listed_index on tradesperson_profiles (created_at, user_id)
-      where is_complete and visible_in_search;
-    create index profiles_listed_region_index on tradesperson_profiles (region, created_at, user_id)
-      where is_complete and visible_in_search;
-    create index profiles_listed_city_index on tradesperson_profiles (city_key, created_at, user_id)
-      where is_complete and visible_in_search;
-    create index profiles_listed_locality_index on tradesperson_profiles (locality_id)
-      where is_complete and visible_in_search;
-    create index profiles_listed_attributes_index on tradesperson_profiles
-      using gin (trades, work_countries, languages jsonb_path_ops) with (fastupdate = off)
-      where is_complete and visible_in_search;
   `.execute(database);
 }

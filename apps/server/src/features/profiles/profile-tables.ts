@@ -27,4 +27,18 @@ export interface ProfileTables {
     isComplete: Generated<boolean>;
     createdAt: Timestamp;
   };
+  /** What candidate search filters by, copied by `indexCandidates` from each complete and visible profile. */
+  candidateListings: {
+    userId: string;
+    /** A profile has one row for each of its trades, and one for `ANY_TRADE`. */
+    trade: string;
+    createdAt: Timestamp;
+    region: string;
+    cityKey: string;
+    localityId: number | null;
+    languageCodes: string[];
+    workCountries: Country[];
+    /** Includes the expired qualifications. */
+    qualificationCodes: string[];
+  };
 }

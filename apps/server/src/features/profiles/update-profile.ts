@@ -4,6 +4,7 @@ import type { Profile, ProfileUpdate } from '@fach/domain/profiles/profile-schem
 import { normalizeSearchText } from '@fach/domain/text/normalize-search-text';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
+import { indexCandidates } from '../candidates/candidate-listings.ts';
 import { resolveLocality } from '../localities/resolve-locality.ts';
 import { parsePhoneNumber } from './parse-phone-number.ts';
 
@@ -54,5 +55,6 @@ export async function updateProfile(
       })
       .where('userId', '=', userId)
       .execute();
+    await indexCandidates(transaction, [userId]);
   });
 }
