@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-import { indexCandidates } from '../../src/features/candidates/candidate-listings.ts';
 import { createUser } from './account-factories.ts';
 import { createCompany } from './company-factories.ts';
 import { getSuccessBody } from './get-success-body.ts';
@@ -24,23 +22,6 @@ export async function createTradesperson(server, { email, locale, ...profileFiel
 /** Creates a tradesperson whom every company finds in search. */
 export function createCandidate(server, fields = {}) {
   return createTradesperson(server, { visibleInSearch: true, ...fields });
-}
-
-/** Inserts `candidateCount` visible profiles without requests, for tests of large limits, and returns their ids. */
-export async function insertCandidates(server, candidateCount) {
-  const { rows } = await sql`
-    with inserted_users as (
-      insert into users (email, role, locale, created_at)
-      select gen_random_uuid() || '@example.com', 'tradesperson', 'en', now() from generate_series(1, ${candidateCount})
-      returning id
-    )
-    insert into tradesperson_profiles (user_id, region, city_key, is_complete, visible_in_search, created_at)
-    select id, 'PL-22', 'gdynia', true, true, now() from inserted_users
-    returning user_id
-  `.execute(server.database);
-  const userIds = rows.map((row) => row.userId);
-  await indexCandidates(server.database, userIds);
-  return userIds;
 }
 
 export async function createSavedCandidate(server) {

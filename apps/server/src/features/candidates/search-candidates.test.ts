@@ -3,7 +3,8 @@ import { createUser } from '../../../test/factories/account-factories.ts';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { createCompany } from '../../../test/factories/company-factories.ts';
 import { getSuccessBody } from '../../../test/factories/get-success-body.ts';
-import { createCandidate, insertCandidates } from '../../../test/factories/profile-factories.ts';
+import { insertCandidates } from '../../../test/factories/insert-candidates.ts';
+import { createCandidate } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,7 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { createCompany } from '../../../test/factories/company-factories.ts';
-import { createCandidate, insertCandidates } from '../../../test/factories/profile-factories.ts';
+import { insertCandidates } from '../../../test/factories/insert-candidates.ts';
+import { createCandidate } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();

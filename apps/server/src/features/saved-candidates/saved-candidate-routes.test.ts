@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { createCompany } from '../../../test/factories/company-factories.ts';
+import { insertCandidates } from '../../../test/factories/insert-candidates.ts';
 import {
   createCandidate,
   createSavedCandidate,
   createTradesperson,
-  insertCandidates,
 } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 

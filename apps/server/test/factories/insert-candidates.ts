@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import { indexCandidates } from '../../src/features/candidates/candidate-listings.ts';
+
+/** Inserts `candidateCount` visible profiles without requests, for tests of large limits, and returns their ids. */
+export async function insertCandidates(server, candidateCount) {
+  const { rows } = await sql`
+    with inserted_users as (
+      insert into users (email, role, locale, created_at)
+      select gen_random_uuid() || '@example.com', 'tradesperson', 'en', now() from generate_series(1, ${candidateCount})
+      returning id
+    )
+    insert into tradesperson_profiles (user_id, region, city_key, is_complete, visible_in_search, created_at)
+    select id, 'PL-22', 'gdynia', true, true, now() from inserted_users
+    returning user_id
+  `.execute(server.database);
+  const userIds = rows.map((row) => row.userId);
+  await indexCandidates(server.database, userIds);
+  return userIds;
+}
