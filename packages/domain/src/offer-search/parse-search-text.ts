@@ -2,9 +2,9 @@ import { normalizeSearchText } from '../text/normalize-search-text.ts';
 import { TRADES } from '../trades/trades.ts';
 import searchTerms from './search-terms.json' with { type: 'json' };
 
-/** An offer matches a clause if it has the clause's `trade`, or if it contains one word of each of `wordGroups`. */
+/** An offer matches a clause if it has one of `trades`, or if it contains one word of each of `wordGroups`. */
 export interface SearchClause {
-  trade?: string;
+  trades: string[];
   wordGroups: string[][];
 }
 
@@ -31,15 +31,23 @@ const TRADE_NAMES = TRADES.flatMap(({ code, labels, synonyms }) =>
   })),
 ).sort((first, second) => second.words.length - first.words.length);
 
+/** Without word order, one name can belong to two trades: "betoniarz-zbrojarz" and "zbrojarz-betoniarz". */
+function listTradesNamed(words: string[]): string[] {
+  const equalNames = TRADE_NAMES.filter(
+    (name) => name.words.length === words.length && name.words.every((word) => words.includes(word)),
+  );
+  return [...new Set(equalNames.map((name) => name.trade))];
+}
+
 /** Returns the clauses that an offer must all match. They do not depend on the order of the words. */
 export function parseSearchText(searchText: string): SearchClause[] {
   let remainingWords = getCanonicalWords(searchText);
   const tradeClauses = [];
-  for (const { trade, words } of TRADE_NAMES) {
+  for (const { words } of TRADE_NAMES) {
     if (words.every((word) => remainingWords.includes(word))) {
-      tradeClauses.push({ trade, wordGroups: words.map(getEqualWords) });
+      tradeClauses.push({ trades: listTradesNamed(words), wordGroups: words.map(getEqualWords) });
       remainingWords = remainingWords.filter((word) => !words.includes(word));
     }
   }
-  return [...tradeClauses, ...remainingWords.map((word) => ({ wordGroups: [getEqualWords(word)] }))];
+  return [...tradeClauses, ...remainingWords.map((word) => ({ trades: [], wordGroups: [getEqualWords(word)] }))];
 }

@@ -1,47 +1,153 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createCompany } from '../../../test/factories/company-factories.ts';
+import { copyOffer } from '../../../test/factories/copy-offer.ts';
 import { createOffer, createOffers } from '../../../test/factories/offer-factories.ts';
+import { createTradesperson } from '../../../test/factories/profile-factories.ts';
+import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
+import { listAllOffers, listOfferIds } from '../../../test/list-offers.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { MAX_SCANNED_OFFER_COUNT } from './search-offers.ts';
 
 const server = await setUpTestServer();
 
-async function searchOffers(parameters = {}) {
-  const { body } = await server.createClient().get(`/offers?${new URLSearchParams(parameters)}`);
-  return { ids: body.items.map((offer) => offer.id), nextCursor: body.nextCursor };
+const HOURLY_PAY = { minAmount: 2100, maxAmount: 2400, currency: 'EUR', period: 'hour', basis: 'gross' };
+
+function searchOfferIds(filters?) {
+  return listOfferIds(server.createClient(), filters);
 }
 
-it('lists open offers newest first', async () => {
-  const [olderOffer, newerOffer] = await createOffers(server, 2);
-  await createOffer(server, { status: 'closed' });
+describe('order and pages', () => {
+  it('lists open offers newest first', async () => {
+    const [olderOffer, newerOffer] = await createOffers(server, 2);
+    await createOffer(server, { status: 'closed' });
 
-  expect(await searchOffers()).toEqual({ ids: [newerOffer.id, olderOffer.id], nextCursor: null });
-});
+    expect(await searchOfferIds()).toEqual([newerOffer.id, olderOffer.id]);
+  });
 
-it.each([{ trade: 'roofer' }, { region: 'PL-10' }, { city: ' LODZ ' }, { type: 'contract' }])(
-  'filters by %j',
-  async (filter) => {
+  it('neither repeats nor skips an offer when one is published between two pages', async () => {
+    const [oldestOffer] = await createOffers(server, 21);
+    const firstPage = await server.createClient().get('/offers');
     await createOffer(server);
-    const offer = await createOffer(server, { trade: 'roofer', region: 'PL-10', city: 'Łódź', type: 'contract' });
 
-    expect((await searchOffers(filter)).ids).toEqual([offer.id]);
-  },
-);
+    const remainingOffers = await listAllOffers(server.createClient(), {}, firstPage.body.nextCursor);
 
-it('neither repeats nor skips an offer when one is published between two pages', async () => {
-  const offers = await createOffers(server, 21);
-  const firstPage = await searchOffers();
-  await createOffer(server);
+    expect(remainingOffers).toMatchObject([{ id: oldestOffer.id }]);
+  });
 
-  const secondPage = await searchOffers({ cursor: firstPage.nextCursor });
+  it('pages through offers that share one publishedAt', async () => {
+    await copyOffer(server, await createOffer(server), Array(24).fill({}));
 
-  expect([...firstPage.ids, ...secondPage.ids]).toEqual(offers.map((offer) => offer.id).reverse());
+    expect(new Set(await searchOfferIds()).size).toBe(25);
+  });
 });
 
-it('pages through offers that share one publishedAt', async () => {
-  await createOffers(server, 25);
-  await server.database.updateTable('offers').set({ publishedAt: server.clock.getNow() }).execute();
-  const firstPage = await searchOffers();
+describe('filters', () => {
+  it.each([
+    { trade: 'roofer' },
+    { trade: ['roofer', 'painter'] },
+    { country: 'DE' },
+    { region: 'DE-BY' },
+    { city: ' MUENCHEN ' },
+    { type: 'contract' },
+    { currency: 'EUR' },
+    { payBasis: 'gross' },
+    { contractForm: ['employment', 'self_employed'] },
+    { withAccommodation: true },
+    { excludedLanguage: 'de' },
+  ])('filters by %j', async (filters) => {
+    await createOffer(server, {
+      pay: { ...HOURLY_PAY, currency: 'PLN', basis: 'net' },
+      workConditions: { contractForm: 'agency', accommodation: 'none' },
+      requiredLanguages: [{ language: 'de', level: 'basic' }],
+    });
+    const offer = await createOffer(server, {
+      trade: 'roofer',
+      region: 'DE-BY',
+      city: 'München',
+      type: 'contract',
+      pay: HOURLY_PAY,
+      workConditions: { contractForm: 'self_employed', accommodation: 'paid' },
+      requiredLanguages: [{ language: 'en', level: 'basic' }],
+    });
 
-  const secondPage = await searchOffers({ cursor: firstPage.nextCursor });
+    expect(await searchOfferIds(filters)).toEqual([offer.id]);
+  });
 
-  expect(new Set([...firstPage.ids, ...secondPage.ids]).size).toBe(25);
+  it('filters by companyId', async () => {
+    await createOffer(server);
+    const offer = await createOffer(server);
+
+    expect(await searchOfferIds({ companyId: offer.company.id })).toEqual([offer.id]);
+  });
+
+  it.each([{ withAccommodation: false }, { city: ' ' }, { searchText: '' }])('ignores %j', async (filters) => {
+    const offer = await createOffer(server, { workConditions: { accommodation: 'free' } });
+
+    expect(await searchOfferIds(filters)).toEqual([offer.id]);
+  });
+
+  it.each([
+    ['radiusKm=50', 'localityId', 'required'],
+    ['localityId=3083829', 'radiusKm', 'required'],
+    ['localityId=3083829&radiusKm=201', 'radiusKm', 'too_large'],
+    ['localityId=99999999999&radiusKm=10', 'localityId', 'too_large'],
+    ['minHourlyPay=2000', 'currency', 'required'],
+    ['minHourlyPay=20.5&currency=EUR', 'minHourlyPay', 'invalid'],
+    ['withAccommodation=maybe', 'withAccommodation', 'invalid'],
+    ['trade=astronaut', 'trade.0', 'invalid'],
+  ])('rejects %s', async (queryString, path, code) => {
+    const response = await server.createClient().get(`/offers?${queryString}`);
+
+    expect(response.body.errors).toMatchObject([{ path, code }]);
+  });
+});
+
+describe('minHourlyPay', () => {
+  it.each([
+    ['the top of an hourly range', HOURLY_PAY, null, 2400],
+    ['a daily rate at 40 hours', { ...HOURLY_PAY, maxAmount: 20_000, period: 'day' }, null, 2500],
+    ['a monthly salary at 30 hours', { ...HOURLY_PAY, maxAmount: 390_000, period: 'month' }, 30, 3000],
+  ])('matches %s up to its hourly amount', async (_description, pay, weeklyHours, hourlyAmount) => {
+    const offer = await createOffer(server, { pay, workConditions: { weeklyHours } });
+
+    expect(await searchOfferIds({ minHourlyPay: hourlyAmount, currency: 'EUR' })).toEqual([offer.id]);
+    expect(await searchOfferIds({ minHourlyPay: hourlyAmount + 1, currency: 'EUR' })).toEqual([]);
+  });
+
+  it.each([
+    ['no pay', null],
+    ['a project price', { ...HOURLY_PAY, period: 'project' }],
+    ['another currency', { ...HOURLY_PAY, currency: 'PLN' }],
+  ])('excludes an offer with %s', async (_description, pay) => {
+    await createOffer(server, { pay });
+
+    expect(await searchOfferIds({ minHourlyPay: 0, currency: 'EUR' })).toEqual([]);
+  });
+});
+
+describe('offers older than the newest MAX_SCANNED_OFFER_COUNT', () => {
+  async function createNewerOffers() {
+    await copyOffer(server, await createOffer(server), Array(MAX_SCANNED_OFFER_COUNT).fill({}));
+  }
+
+  it('lists them after the newer matches, across pages', async () => {
+    const offerFields = { description: 'Titanium pipes', region: 'DE-BB', city: 'Schwedt' };
+    const olderOffers = await createOffers(server, 21, offerFields);
+    await createNewerOffers();
+    const newestOffer = await createOffer(server, offerFields);
+
+    const offerIds = await searchOfferIds({ searchText: 'titan', localityId: LOCALITY_IDS.szczecin, radiusKm: 50 });
+
+    expect(offerIds).toEqual([...olderOffers, newestOffer].map((offer) => offer.id).reverse());
+  });
+
+  it('hides those of a blocked company', async () => {
+    const company = await createCompany(server);
+    await createOffer(server, { company, description: 'Titanium pipes' });
+    await createNewerOffers();
+    const { client } = await createTradesperson(server);
+    await client.put(`/blocks/${company.id}`);
+
+    expect(await listOfferIds(client, { searchText: 'titan' })).toEqual([]);
+  });
 });

@@ -79,9 +79,9 @@ function joinAlternatives(queries: string[]): string {
   return `(${queries.join(' | ')})`;
 }
 
-function toClauseQuery({ trade, wordGroups }: SearchClause): string {
+function toClauseQuery({ trades, wordGroups }: SearchClause): string {
   const wordsQuery = wordGroups.map((words) => joinAlternatives(words.map(toPrefixQuery))).join(' & ');
-  return joinAlternatives([...toAttributeLexemes('trade', trade), wordsQuery]);
+  return joinAlternatives([...toAttributeLexemes('trade', trades), wordsQuery]);
 }
 
 /** Returns the text form of the offer's `tsvector`. */
