@@ -23,20 +23,25 @@ export function selectDistanceKm(localityId: LocalityId, originLocalityId: Local
   )`;
 }
 
-/** The localities in the circle are listed once per statement, so an index on `localityId` can serve the condition. */
-export function isWithinRadius(
-  localityId: Expression<number | null>,
-  circle: Required<RadiusFilter>,
-): RawBuilder<boolean> {
+/** A subquery, without parentheses, that selects the ids of the localities in `circle`. */
+export function selectLocalitiesWithinRadius(circle: Required<RadiusFilter>): RawBuilder<number> {
   const radiusKm = sql`${circle.radiusKm}::double precision`;
   const latitudeDelta = sql`${radiusKm} / ${MIN_KM_PER_DEGREE.latitude}`;
   const longitudeDelta = sql`${radiusKm} / ${MIN_KM_PER_DEGREE.longitude}`;
-  return sql`${localityId} = any(array(
+  return sql`
     select destination.id
     from localities as origin, localities as destination
     where origin.id = ${circle.localityId}
       and destination.latitude between origin.latitude - ${latitudeDelta} and origin.latitude + ${latitudeDelta}
       and destination.longitude between origin.longitude - ${longitudeDelta} and origin.longitude + ${longitudeDelta}
       and ${DISTANCE_KM} <= ${radiusKm}
-  ))`;
+  `;
+}
+
+/** The localities in the circle are listed once per statement, so an index on `localityId` can serve the condition. */
+export function isWithinRadius(
+  localityId: Expression<number | null>,
+  circle: Required<RadiusFilter>,
+): RawBuilder<boolean> {
+  return sql`${localityId} = any(array(${selectLocalitiesWithinRadius(circle)}))`;
 }

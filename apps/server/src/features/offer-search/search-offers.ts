@@ -58,7 +58,7 @@ async function fetchOfferPage(
   context: QueryContext,
   viewer: Viewer | null,
   { localityId, cursor }: OfferSearchQuery,
-  matchingOffers: Expression<unknown>,
+  matchingOffers: Expression<object>,
 ): Promise<Page<OfferSummary>> {
   const distanceKm = localityId === undefined ? undefined : selectDistanceKm(sql.ref('offers.localityId'), localityId);
   // Within this statement, the name `offers` refers to `matchingOffers`.
@@ -90,7 +90,7 @@ export async function searchOffers(
   const range = selectIndexRange(context.database, query);
   const scanLimit = hideFromPlanner(sql.lit(MAX_SCANNED_OFFER_COUNT));
 
-  const newestMatches = sql`(select * from ${range.selectAll().limit(scanLimit)} as offers where ${isMatch})`;
+  const newestMatches = sql<object>`(select * from ${range.selectAll().limit(scanLimit)} as offers where ${isMatch})`;
   const page = await fetchOfferPage(context, viewer, query, newestMatches);
   if (page.nextCursor !== null) {
     return page;
@@ -101,6 +101,6 @@ export async function searchOffers(
   }
 
   // `offset 0` keeps the page's order and limit out of this subquery, so that it is planned as a bitmap scan.
-  const allMatches = sql`(select * from offers where ${IS_OPEN} and ${isMatch} offset 0)`;
+  const allMatches = sql<object>`(select * from offers where ${IS_OPEN} and ${isMatch} offset 0)`;
   return fetchOfferPage(context, viewer, query, allMatches);
 }
