@@ -1,3 +1,4 @@
+import { compressPhoto } from './src/adapters/compress-photo.ts';
 import { createDeviceDependencies } from './src/adapters/create-device-dependencies.ts';
 import { createExpoPushNotifications } from './src/adapters/expo-push-notifications.ts';
 import { createSentryErrorReporter } from './src/adapters/sentry-error-reporter.ts';
@@ -10,6 +11,7 @@ if (!apiUrl) {
 
 registerApp({
   ...createDeviceDependencies(apiUrl),
+  compressPhoto,
   pushNotifications: createExpoPushNotifications(),
   errorReporter: createSentryErrorReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
 });

@@ -9,6 +9,8 @@ const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 
 registerApp({
   ...createDeviceDependencies(`http://${host}:3000`),
+  // Expo Go lacks the compressor's native module.
+  compressPhoto: (photo) => Promise.resolve(photo),
   pushNotifications: createFakePushNotifications(),
   errorReporter: createFakeErrorReporter(),
 });

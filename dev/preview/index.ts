@@ -6,6 +6,8 @@ import { createNetInfoNetwork } from '@fach/mobile/src/adapters/netinfo-network.
 import { registerApp } from '@fach/mobile/src/register-app.tsx';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BrowserDatePicker } from './browser-date-picker.tsx';
+import { createBrowserDeviceFiles, createBrowserFilePicker } from './browser-files.ts';
+import { BrowserHtmlView } from './browser-html-view.tsx';
 
 registerApp({
   // `npm run screenshots` stores the address of its own server.
@@ -25,5 +27,9 @@ registerApp({
   pushNotifications: createFakePushNotifications(),
   geolocation: createFakeGeolocation(),
   errorReporter: createFakeErrorReporter(),
+  filePicker: createBrowserFilePicker(),
+  compressPhoto: (photo) => Promise.resolve(photo),
+  deviceFiles: createBrowserDeviceFiles(),
   DatePicker: BrowserDatePicker,
+  HtmlView: BrowserHtmlView,
 });

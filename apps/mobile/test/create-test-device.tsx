@@ -4,7 +4,8 @@ import { createFakeGeolocation } from '@fach/fakes/phone/fake-geolocation';
 import { createFakeNetwork } from '@fach/fakes/phone/fake-network';
 import { createFakePushNotifications } from '@fach/fakes/phone/fake-push-notifications';
 import { createMemoryStore } from '@fach/fakes/phone/memory-store';
-import { TextInput } from 'react-native';
+import { Text, TextInput } from 'react-native';
+import { createTestFiles } from './create-test-files.ts';
 
 function TestDatePicker({ onChange, onClose }) {
   return (
@@ -16,6 +17,10 @@ function TestDatePicker({ onChange, onClose }) {
       }}
     />
   );
+}
+
+function TestHtmlView({ html, label }) {
+  return <Text aria-label={label}>{html}</Text>;
 }
 
 /** The app's dependencies for one simulated phone. Rendering the app twice with one device simulates a restart. */
@@ -37,7 +42,9 @@ export function createTestDevice(server, { languageTag = 'en-GB' } = {}) {
     pushNotifications: createFakePushNotifications(),
     geolocation: createFakeGeolocation(),
     errorReporter: createFakeErrorReporter(),
+    ...createTestFiles((url, options) => device.fetch(url, options)),
     DatePicker: TestDatePicker,
+    HtmlView: TestHtmlView,
 
     /** Every request so far, as `GET /offers?trade=welder`. */
     requests: [],

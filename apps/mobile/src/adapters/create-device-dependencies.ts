@@ -5,14 +5,19 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking, Platform, Share } from 'react-native';
 import type { Dependencies } from '../ports/dependencies.ts';
+import { createExpoDeviceFiles } from './expo-device-files.ts';
+import { createExpoFilePicker } from './expo-file-picker.ts';
 import { createExpoGeolocation } from './expo-geolocation.ts';
 import { createExpoSecureStore } from './expo-secure-store.ts';
 import { NativeDatePicker } from './native-date-picker.tsx';
 import { createNativeDialogs } from './native-dialogs.ts';
+import { NativeHtmlView } from './native-html-view.tsx';
 import { createNetInfoNetwork } from './netinfo-network.ts';
 
 /** The adapters that work both in a native build and in Expo Go. */
-export function createDeviceDependencies(apiUrl: string): Omit<Dependencies, 'pushNotifications' | 'errorReporter'> {
+export function createDeviceDependencies(
+  apiUrl: string,
+): Omit<Dependencies, 'pushNotifications' | 'errorReporter' | 'compressPhoto'> {
   void SplashScreen.preventAutoHideAsync();
   return {
     apiUrl,
@@ -32,6 +37,9 @@ export function createDeviceDependencies(apiUrl: string): Omit<Dependencies, 'pu
     geolocation: createExpoGeolocation(),
     hideSplashScreen: SplashScreen.hide,
     dialogs: createNativeDialogs(),
+    filePicker: createExpoFilePicker(),
+    deviceFiles: createExpoDeviceFiles(),
     DatePicker: NativeDatePicker,
+    HtmlView: NativeHtmlView,
   };
 }

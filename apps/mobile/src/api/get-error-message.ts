@@ -1,6 +1,7 @@
 import type { FieldError } from '@fach/domain/errors/field-errors';
 import type { TFunction } from 'i18next';
 import { ApiError, NetworkError } from './api-errors.ts';
+import { UploadCancelledError } from './upload-cancelled-error.ts';
 
 const BYTES_PER_MEBIBYTE = 1024 * 1024;
 
@@ -18,8 +19,17 @@ export function getErrorMessage(error: unknown, t: TFunction): string {
   if (error instanceof NetworkError) {
     return t('errors.network');
   }
+  if (error instanceof UploadCancelledError) {
+    return t('documents.uploadCancelled');
+  }
   if (!(error instanceof ApiError)) {
     return t('errors.codes.internal_error');
+  }
+
+  // A refused file has a more exact cause than its problem's code.
+  const fileError = error.problem.errors?.find(({ path }) => path === 'file');
+  if (fileError) {
+    return getFieldErrorMessage(fileError, t);
   }
 
   const { code, limit = 0, retryAfterSeconds = 0 } = error.problem;

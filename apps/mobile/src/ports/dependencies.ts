@@ -1,8 +1,11 @@
 import { type ComponentType, createContext, use } from 'react';
 import type { DatePickerProps } from './date-picker.ts';
+import type { DeviceFiles } from './device-files.ts';
 import type { Dialogs } from './dialogs.ts';
 import type { ErrorReporter } from './error-reporter.ts';
+import type { FilePicker, PickedFile } from './file-picker.ts';
 import type { Geolocation } from './geolocation.ts';
+import type { HtmlViewProps } from './html-view.ts';
 import type { KeyValueStore, SecureStore } from './key-value-store.ts';
 import type { Network } from './network.ts';
 import type { PushNotifications } from './push-notifications.ts';
@@ -29,7 +32,11 @@ export interface Dependencies {
   geolocation: Geolocation;
   errorReporter: ErrorReporter;
   dialogs: Dialogs;
+  filePicker: FilePicker;
+  compressPhoto: (photo: PickedFile) => Promise<PickedFile>;
+  deviceFiles: DeviceFiles;
   DatePicker: ComponentType<DatePickerProps>;
+  HtmlView: ComponentType<HtmlViewProps>;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

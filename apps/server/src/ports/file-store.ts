@@ -8,7 +8,7 @@ export interface StoredFile {
 /** Private storage for immutable files. A `fileKey` is a UUID that is written once. */
 export interface FileStore {
   /** Resolves once the file is durable. If `content` or the write fails, it rejects and stores nothing. */
-  putFile: (fileKey: string, content: Readable) => Promise<void>;
+  putFile: (fileKey: string, content: Readable, sizeBytes: number) => Promise<void>;
   /** Resolves to `null` if the file does not exist. */
   getFile: (fileKey: string) => Promise<Readable | null>;
   /** Succeeds if the file does not exist. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { timestampSchema } from '../dates/dates.ts';
 
-export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+export const MAX_FILE_MEBIBYTES = 10;
+export const MAX_FILE_BYTES = MAX_FILE_MEBIBYTES * 1024 * 1024;
 export const MAX_IMAGE_MEGAPIXELS = 50;
 
 export const mimeTypeSchema = z.enum(['application/pdf', 'image/jpeg', 'image/png']);

@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
-import { canViewCandidate } from '../candidates/can-view-candidate.ts';
+import { canViewCandidate, hasApplicationAccess } from '../candidates/can-view-candidate.ts';
 
 /** Whether `companyId` may see a document. The enclosing query must select from `documents`. */
 export function canViewDocument(companyId: string, now: Date): RawBuilder<boolean> {
@@ -7,6 +7,6 @@ export function canViewDocument(companyId: string, now: Date): RawBuilder<boolea
     select from tradesperson_profiles
     where tradesperson_profiles.user_id = documents.user_id
       and ${canViewCandidate(companyId, now)}
-      and not documents.requires_application
+      and (not documents.requires_application or ${hasApplicationAccess(companyId, now)})
   )`;
 }

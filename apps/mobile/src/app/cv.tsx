@@ -1,0 +1,1 @@
+export { CvScreen as default } from '../features/cv/cv-screen.tsx';

@@ -1,0 +1,46 @@
+import type { Document, DocumentInput } from '@fach/domain/documents/document-schemas';
+import type { Page } from '@fach/domain/pagination/page-schemas';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { hasErrorCode } from '../../api/api-errors.ts';
+import { invalidateResources } from '../../api/query-cache.ts';
+import { useApiQuery } from '../../api/use-api-query.ts';
+import { useShowError } from '../../api/use-show-error.ts';
+import { useServices } from '../../services/services.ts';
+import { useCvGenerator } from '../cv/use-cv-generator.ts';
+
+export function useDocumentsQuery(): UseQueryResult<Document[]> {
+  const { api } = useServices();
+  return useApiQuery({
+    queryKey: ['documents', 'detail'],
+    queryFn: async () => (await api.get<Page<Document>>('/documents')).items,
+  });
+}
+
+export function useUpdateDocumentMutation(document: Document): UseMutationResult<void, Error, DocumentInput> {
+  const { api, queryClient } = useServices();
+  const { refreshStoredCv } = useCvGenerator();
+  return useMutation({
+    mutationFn: async (input) => {
+      await api.patch(`/documents/${document.id}`, input);
+      if (input.requiresApplication) {
+        // The stored CV may list the title, and companies that the user has not applied to can open that CV.
+        await refreshStoredCv();
+      }
+    },
+    onSettled: () => invalidateResources(queryClient, 'documents'),
+  });
+}
+
+export function useDeleteDocumentMutation(document: Document): UseMutationResult<void, Error, void> {
+  const { api, queryClient } = useServices();
+  const showError = useShowError();
+  return useMutation({
+    mutationFn: () =>
+      api.delete(`/documents/${document.id}`).catch((error: unknown) => {
+        // A 404 means that an earlier request succeeded and its response was lost.
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      }),
+    onSuccess: () => invalidateResources(queryClient, 'documents', 'qualifications', 'profile'),
+    onError: (error) => showError(error),
+  });
+}

@@ -1,0 +1,5 @@
+/** The view fills its parent and runs no script. */
+export interface HtmlViewProps {
+  html: string;
+  label: string;
+}

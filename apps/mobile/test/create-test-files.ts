@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { createSamplePdf } from '@fach/fakes/phone/create-sample-pdf';
+import { createUploadBody } from '@fach/server/test/factories/file-factories';
+
+/** The file ports of one simulated phone. Files are in memory, and transfers go through `fetch`. */
+export function createTestFiles(fetch) {
+  const contentsByUri = new Map();
+
+  function writeFile(fileName, content) {
+    const uri = `file:///cache/${randomUUID()}/${fileName}`;
+    contentsByUri.set(uri, Buffer.from(content));
+    return uri;
+  }
+
+  return {
+    readFile: (uri) => contentsByUri.get(uri),
+
+    /** Returns a value for `filePicker.pickFile` to resolve to. */
+    createPickedFile({ content = createSamplePdf(), name = 'TIG certificate.pdf', mimeType = 'application/pdf' } = {}) {
+      return { uri: writeFile(name, content), sizeBytes: content.length, name, mimeType };
+    },
+
+    filePicker: {
+      pickFile: jest.fn(() => Promise.resolve('cancelled')),
+      takePendingPhoto: jest.fn(() => Promise.resolve(null)),
+    },
+    compressPhoto: jest.fn((photo) => Promise.resolve(photo)),
+
+    deviceFiles: {
+      uploadFile: jest.fn(async ({ method, url, headers, fileUri, fields }) => {
+        const response = await fetch(url, {
+          method,
+          headers,
+          body: createUploadBody(contentsByUri.get(fileUri), fields),
+        });
+        return { status: response.status, body: await response.text() };
+      }),
+      async downloadFile({ url, fileName, headers }) {
+        const response = await fetch(url, { method: 'GET', headers });
+        if (!response.ok) {
+          throw new Error(`the download failed with status ${response.status}`);
+        }
+        return writeFile(fileName, await response.bytes());
+      },
+      printPdf: jest.fn((_html, fileName) => Promise.resolve(writeFile(fileName, createSamplePdf()))),
+      openFile: jest.fn(() => Promise.resolve()),
+      shareFile: jest.fn(() => Promise.resolve()),
+      deleteCachedFiles: jest.fn(() => contentsByUri.clear()),
+    },
+  };
+}
