@@ -29,9 +29,11 @@ export function usePagedQuery<Item>(
   resourceName: ResourceName,
   path: string,
   parameters: QueryParameters = {},
+  options: { staleTime?: number; refetchInterval?: number | false } = {},
 ): PagedQuery<Item> {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...options,
     queryKey: [resourceName, 'list', path, parameters],
     queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...parameters, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { useColorScheme } from 'react-native';
 import { useLocaleSync } from '../features/accounts/use-locale-sync.ts';
 import { UpdateScreen } from '../features/app-update/update-screen.tsx';
+import { usePushHandling } from '../features/notifications/use-push-handling.ts';
 import { DeferOfferActionContext } from '../features/sign-in/offer-action.ts';
 import { useDeferOfferAction } from '../features/sign-in/use-defer-offer-action.ts';
 import { useSession } from '../features/sign-in/use-session.ts';
@@ -28,6 +29,7 @@ export function RootLayout(): ReactNode {
   const isUpdateRequired = useSyncExternalStore(updateStore.subscribe, updateStore.isUpdateRequired);
 
   useLocaleSync();
+  usePushHandling();
   // The order of these two matters: a deferred action opens its offer after the stack is reset.
   useResetStackOnUserChange();
   const deferOfferAction = useDeferOfferAction();

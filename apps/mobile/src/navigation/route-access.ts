@@ -25,7 +25,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   },
   {
     userKinds: ['tradesperson'],
-    routeNames: ['(tradesperson)', 'offers/[id]/apply', 'profile/edit'],
+    routeNames: ['(tradesperson)', 'offers/[id]/apply', 'profile/edit', 'qualifications/[code]'],
   },
   {
     userKinds: ['company'],
@@ -40,7 +40,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   },
   {
     userKinds: ['tradesperson', 'company'],
-    routeNames: ['applications/[id]', 'blocks', 'settings'],
+    routeNames: ['applications/[id]', 'blocks', 'notifications', 'settings'],
   },
   {
     userKinds: ['visitor', 'tradesperson', 'company'],

@@ -13,7 +13,7 @@ export function PrivacySection(): ReactNode {
     <Section title={t('accounts.privacy')}>
       <ListCard>
         <AnalyticsConsentRow />
-        <ListRow title={t('accounts.blockedAccounts')} onPress={() => router.navigate('/blocks')} />
+        <ListRow title={t('blocks.title')} onPress={() => router.navigate('/blocks')} />
       </ListCard>
     </Section>
   );

@@ -10,6 +10,7 @@ import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { LegalSection } from '../legal/legal-section.tsx';
 import { GeoNamesCredit } from '../localities/geonames-credit.tsx';
+import { NotificationSettings } from '../notifications/notification-settings.tsx';
 import { SignOutButton } from '../sign-in/sign-out-button.tsx';
 import { useSession } from '../sign-in/use-session.ts';
 import { DeleteAccountButton } from './delete-account-button.tsx';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
         <Section title={t('accounts.language')}>
           <LanguagePicker />
         </Section>
+        <NotificationSettings />
         <PrivacySection />
         <LegalSection />
         <Section title={t('accounts.account')}>

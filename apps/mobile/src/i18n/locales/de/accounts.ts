@@ -3,7 +3,6 @@ export const accounts = {
   language: 'Sprache',
   account: 'Konto',
   privacy: 'Privatsphäre',
-  blockedAccounts: 'Blockierte Konten',
   analytics: {
     title: 'Nutzungsstatistik teilen',
     description:

@@ -3,7 +3,6 @@ export const accounts = {
   language: 'Language',
   account: 'Account',
   privacy: 'Privacy',
-  blockedAccounts: 'Blocked accounts',
   analytics: {
     title: 'Share usage statistics',
     description:

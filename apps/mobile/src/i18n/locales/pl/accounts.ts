@@ -3,7 +3,6 @@ export const accounts = {
   language: 'Język',
   account: 'Konto',
   privacy: 'Prywatność',
-  blockedAccounts: 'Zablokowane konta',
   analytics: {
     title: 'Udostępniaj statystyki',
     description: 'Pozwala nam liczyć oferty, aplikacje i decyzje – z identyfikatorem konta, bez nazwisk i treści.',
