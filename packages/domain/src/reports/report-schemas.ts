@@ -6,7 +6,7 @@ import { emailSchema } from '../sign-in/sign-in-schemas.ts';
 import { createNullableTextSchema } from '../text/text-schemas.ts';
 import { reportReasonSchema } from './report-reasons.ts';
 
-export const MAX_REPORT_DETAILS_LENGTH = 2000;
+const MAX_REPORT_DETAILS_LENGTH = 2000;
 
 export const reportTargetSchema = z.object({
   targetType: z.enum(['offer', 'company', 'candidate', 'message']),

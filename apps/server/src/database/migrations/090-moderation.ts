@@ -18,12 +18,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       user_id uuid not null references users,
       offer_id uuid references offers on delete set null,
       reason text not null,
-      ground text check (ground in ('terms', 'law')),
-      ground_reference text,
+      violation jsonb,
       verification_method text check (verification_method in ('phone', 'email', 'letter')),
       created_at timestamptz(3) not null,
-      check ((type in ('remove_offer', 'suspend_account')) = (ground is not null)),
-      check ((ground is null) = (ground_reference is null)),
+      check ((type in ('remove_offer', 'suspend_account')) = (violation is not null)),
       check ((type = 'approve_verification') = (verification_method is not null))
     );
     create index moderation_actions_log_index on moderation_actions (created_at, id);
@@ -44,7 +42,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       reporter_email text,
       locale text not null,
       created_at timestamptz(3) not null,
-      action_id uuid references moderation_actions
+      action_id uuid references moderation_actions on delete cascade
     );
     create index reports_queue_index on reports (created_at, id) where action_id is null;
     create unique index reports_duplicate_index

@@ -1,3 +1,4 @@
+import { reportReasonSchema } from '@fach/domain/reports/report-reasons';
 import { createTextSchema } from '@fach/domain/text/text-schemas';
 import { z } from 'zod';
 
@@ -14,13 +15,18 @@ export type ModerationActionType =
 export const decisionSchema = z.object({ reason: createTextSchema(1, MAX_REASON_LENGTH) });
 export type Decision = z.infer<typeof decisionSchema> & { operatorEmail: string };
 
-/** A removal or a suspension, which must name its contractual or legal ground (DSA Art. 17). */
-export const restrictionSchema = decisionSchema.extend({
+/** Article 17 of the Digital Services Act requires a restriction to name its contractual or legal ground. */
+const violationSchema = z.object({
+  category: reportReasonSchema,
   ground: z.enum(['terms', 'law']),
-  groundReference: createTextSchema(),
+  /** The clause of the terms, or the statute. */
+  provision: createTextSchema(),
 });
-export type Restriction = Decision & z.infer<typeof restrictionSchema>;
-export type Ground = Restriction['ground'];
+export type Violation = z.infer<typeof violationSchema>;
+
+/** A removal or a suspension. */
+export const restrictionSchema = decisionSchema.extend(violationSchema.shape);
+export type Restriction = Decision & Violation;
 
 export const approvalSchema = decisionSchema.extend({ verificationMethod: z.enum(['phone', 'email', 'letter']) });
 export type Approval = Decision & z.infer<typeof approvalSchema>;

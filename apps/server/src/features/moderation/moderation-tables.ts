@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 import type { Timestamp } from '../../database/column-types.ts';
-import type { Ground, ModerationActionType, VerificationMethod } from './moderation-schemas.ts';
+import type { ModerationActionType, VerificationMethod, Violation } from './moderation-schemas.ts';
 
 export interface ModerationTables {
   operatorSessions: { id: Generated<string>; email: string; expiresAt: Timestamp };
@@ -12,8 +12,7 @@ export interface ModerationTables {
     userId: string;
     offerId: string | null;
     reason: string;
-    ground: Ground | null;
-    groundReference: string | null;
+    violation: Violation | null;
     verificationMethod: VerificationMethod | null;
     createdAt: Timestamp;
   };

@@ -32,7 +32,7 @@ export async function exportSafetyRecords(database: Database, userId: string): P
       .execute(),
     moderationActions: await database
       .selectFrom('moderationActions')
-      .select(['type', 'offerId', 'reason', 'ground', 'groundReference', 'verificationMethod', 'createdAt'])
+      .select(['type', 'offerId', 'reason', 'violation', 'verificationMethod', 'createdAt'])
       .where('userId', '=', userId)
       .where('type', '<>', 'dismiss_report')
       .execute(),
