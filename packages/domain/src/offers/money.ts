@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGE_TAGS, type Locale } from '../locales/locales.ts';
+import { getRegionCountry } from '../regions/regions.ts';
 
 export const MINOR_UNITS_PER_UNIT = 100;
 export const MAX_AMOUNT = 10_000_000 * MINOR_UNITS_PER_UNIT;
@@ -14,6 +15,10 @@ export const moneySchema = z.object({ amount: amountSchema, currency: currencySc
 export type Money = z.infer<typeof moneySchema>;
 
 export const CURRENCY_SYMBOLS: Record<Currency, string> = { PLN: 'zł', EUR: '€' };
+
+export function getRegionCurrency(regionCode: string): Currency {
+  return getRegionCountry(regionCode) === 'PL' ? 'PLN' : 'EUR';
+}
 
 /** Formats `amount` without a currency, and without decimals if it is whole: "8.500", "32,50". */
 export function formatAmount(amount: number, locale: Locale): string {

@@ -9,10 +9,10 @@ import { pageQuerySchema } from '../pagination/page-schemas.ts';
 import { languageSkillsSchema } from '../qualifications/languages.ts';
 import { requiredQualificationsSchema } from '../qualifications/qualification-schemas.ts';
 import { requirementMatchSchema } from '../qualifications/requirement-match.ts';
-import { getRegionCountry, regionSchema } from '../regions/regions.ts';
+import { regionSchema } from '../regions/regions.ts';
 import { createNullableTextSchema, createTextSchema } from '../text/text-schemas.ts';
 import { tradeSchema } from '../trades/trades.ts';
-import { paySchema } from './pay.ts';
+import { type Pay, paySchema } from './pay.ts';
 import { accommodationSchema, workConditionsSchema } from './work-conditions.ts';
 
 export const offerTypeSchema = z.enum(['job', 'contract']);
@@ -23,7 +23,11 @@ export type OfferStatus = z.infer<typeof offerStatusSchema>;
 
 /** Austria's Gleichbehandlungsgesetz, § 9, requires a job advertisement to state the gross pay per period. */
 export function isPayRequired({ type, region }: { type: OfferType; region: string }): boolean {
-  return type === 'job' && getRegionCountry(region) === 'AT';
+  return type === 'job' && region.startsWith('AT-');
+}
+
+export function hasRequiredPay(offer: { type: OfferType; region: string; pay: Pay | null }): boolean {
+  return !isPayRequired(offer) || (offer.pay?.basis === 'gross' && offer.pay.period !== 'project');
 }
 
 export const offerInputSchema = z
@@ -35,7 +39,7 @@ export const offerInputSchema = z
     requirements: createTextSchema(0, 2000).default(''),
     region: regionSchema,
     city: createTextSchema(),
-  localityId: localityIdSchema.nullable().default(null),
+    localityId: localityIdSchema.nullable().default(null),
     payText: createNullableTextSchema(80).default(null),
     startDate: dateSchema.nullable().default(null),
     pay: paySchema.nullable().default(null),
@@ -43,10 +47,7 @@ export const offerInputSchema = z
     requiredQualifications: requiredQualificationsSchema.default([]),
     requiredLanguages: languageSkillsSchema.default([]),
   })
-  .refine(
-    (offer) => !isPayRequired(offer) || (offer.pay?.basis === 'gross' && offer.pay.period !== 'project'),
-    withErrorCode('pay_required', 'pay'),
-  );
+  .refine(hasRequiredPay, withErrorCode('pay_required', 'pay'));
 export type OfferInput = z.infer<typeof offerInputSchema>;
 
 export const newOfferSchema = offerInputSchema.safeExtend({ id: idSchema.optional() });

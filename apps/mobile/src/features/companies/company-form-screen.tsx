@@ -5,21 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { FormLoader } from '../../ui/forms/form-loader.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { PhoneField } from '../../ui/forms/phone-field.tsx';
-import { PickerField } from '../../ui/forms/picker-field.tsx';
 import { EMAIL_INPUT_PROPS, TextField } from '../../ui/forms/text-field.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Section } from '../../ui/section.tsx';
-import { useRegionOptions } from '../regions/use-region-options.ts';
+import { LocalityField } from '../localities/locality-field.tsx';
 import { useSession } from '../sign-in/use-session.ts';
 import { useCompanyProfileQuery, useSaveCompanyProfileMutation } from './company-queries.ts';
 
-const EMPTY_PROFILE = { name: '', taxId: '', description: '', region: '', city: '', contactPhone: '' };
+const EMPTY_PROFILE = {
+  name: '',
+  taxId: '',
+  description: '',
+  region: '',
+  city: '',
+  localityId: null,
+  contactPhone: '',
+};
 
 function CompanyForm({ profile }: { profile: CompanyProfile | null }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const regionOptions = useRegionOptions();
   const saveProfile = useSaveCompanyProfileMutation();
   const form = useSchemaForm(
     companyProfileInputSchema,
@@ -35,6 +41,7 @@ function CompanyForm({ profile }: { profile: CompanyProfile | null }): ReactNode
       form={form}
       onSubmit={saveProfile.mutateAsync}
     >
+      {profile?.isVerified && <Notice tone="warning" message={t('companies.verificationWarning')} />}
       <Section title={t('companies.about')}>
         <TextField
           control={control}
@@ -43,18 +50,12 @@ function CompanyForm({ profile }: { profile: CompanyProfile | null }): ReactNode
           autoComplete="organization"
           autoCapitalize="words"
         />
-        <PickerField control={control} name="region" label={t('common.region')} options={regionOptions} />
-        <TextField
-          control={control}
-          name="city"
-          label={t('common.city')}
-          autoCapitalize="words"
-          autoComplete="postal-address-locality"
-        />
+        <LocalityField control={control} />
         <TextField
           control={control}
           name="taxId"
           label={t('companies.fields.taxId')}
+          hint={t('companies.taxIdHint')}
           isOptional
           autoCapitalize="characters"
           autoCorrect={false}

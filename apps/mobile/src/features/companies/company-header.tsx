@@ -13,25 +13,23 @@ interface CompanyHeaderProps {
   offerTitle?: string;
   /** Stands under the company's name, if there is no `offerTitle`. */
   detail?: string;
+  isMuted?: boolean;
   hasCornerAction?: boolean;
 }
 
-export function CompanyHeader({ company, offerTitle, detail, hasCornerAction }: CompanyHeaderProps): ReactNode {
+export function CompanyHeader({ company, offerTitle, detail, ...headerProps }: CompanyHeaderProps): ReactNode {
   const { t } = useTranslation();
   const name = company.name ?? t('common.deletedAccount');
-  return (
-    <CardHeader
-      avatar={<Avatar name={company.name} shape="square" imageUrl={company.logoUrl} />}
-      title={offerTitle ?? name}
-      subtitle={offerTitle === undefined ? detail : name}
-      subtitleIcon={
-        company.isVerified && (
-          <View accessible role="img" aria-label={t('companies.verified')}>
-            <Icon source={BadgeCheck} color="info" size={16} />
-          </View>
-        )
-      }
-      hasCornerAction={hasCornerAction}
-    />
+  const avatar = <Avatar name={company.name} shape="square" imageUrl={company.logoUrl} />;
+  const verifiedIcon = company.isVerified && (
+    <View accessible role="img" aria-label={t('companies.verified')}>
+      <Icon source={BadgeCheck} color="info" size={16} />
+    </View>
+  );
+
+  return offerTitle === undefined ? (
+    <CardHeader {...headerProps} avatar={avatar} title={name} titleIcon={verifiedIcon} subtitle={detail} />
+  ) : (
+    <CardHeader {...headerProps} avatar={avatar} title={offerTitle} subtitle={name} subtitleIcon={verifiedIcon} />
   );
 }

@@ -17,6 +17,8 @@ import { TabScreen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SettingsButton } from '../accounts/settings-button.tsx';
+import { LogoRow } from '../logos/logo-row.tsx';
+import { VerificationRow } from '../verifications/verification-row.tsx';
 import { CompanyHeader } from './company-header.tsx';
 import { useCompanyProfileQuery } from './company-queries.ts';
 import { CompanySetupPrompt } from './company-setup-prompt.tsx';
@@ -41,6 +43,10 @@ function CompanyProfileCards({ profile }: { profile: CompanyProfile }): ReactNod
         <CompanyHeader company={profile} detail={formatLocation(profile, locale)} hasCornerAction />
         {profile.description !== '' && <Text selectable>{profile.description}</Text>}
       </Card>
+      <ListCard>
+        <LogoRow company={profile} />
+        <VerificationRow />
+      </ListCard>
       <ListCard>
         <ListRow icon={Mail} title={profile.contactEmail} subtitle={t('companies.fields.contactEmail')} />
         {profile.contactPhone && (

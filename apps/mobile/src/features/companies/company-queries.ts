@@ -1,4 +1,4 @@
-import type { CompanyProfile, CompanyProfileInput } from '@fach/domain/companies/company-schemas';
+import type { Company, CompanyProfile, CompanyProfileInput } from '@fach/domain/companies/company-schemas';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/api-errors.ts';
 import { invalidateResources } from '../../api/query-cache.ts';
@@ -7,6 +7,14 @@ import { useServices } from '../../services/services.ts';
 
 const PROFILE_PATH = '/me/company-profile';
 const PROFILE_QUERY_KEY = ['companies', 'detail', 'own'] as const;
+
+export function useCompanyQuery(companyId: string): UseQueryResult<Company> {
+  const { api } = useServices();
+  return useApiQuery({
+    queryKey: ['companies', 'detail', companyId],
+    queryFn: () => api.get<Company>(`/companies/${companyId}`),
+  });
+}
 
 /** The data is `null` until the company has saved its profile. */
 export function useCompanyProfileQuery(): UseQueryResult<CompanyProfile | null> {
@@ -27,7 +35,7 @@ export function useSaveCompanyProfileMutation(): UseMutationResult<CompanyProfil
     mutationFn: (input) => api.put<CompanyProfile>(PROFILE_PATH, input),
     onSuccess: (profile) => {
       queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
-      invalidateResources(queryClient, 'offers');
+      invalidateResources(queryClient, 'companies', 'offers');
     },
   });
 }

@@ -1,20 +1,28 @@
 import { createUser } from '@fach/server/test/factories/account-factories';
 import { createCompany } from '@fach/server/test/factories/company-factories';
-import { createOffer } from '@fach/server/test/factories/offer-factories';
+import { createOffer, HOURLY_PAY, WORK_CONDITIONS } from '@fach/server/test/factories/offer-factories';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fillRequiredOfferFields } from '../../../test/fill-required-offer-fields.ts';
+import { pickLocality } from '../../../test/pick-locality.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { fillField, navigateBack, pickOption, pressButton } from '../../../test/user-actions.ts';
+import { fillField, navigateBack, pressButton, pressControl } from '../../../test/user-actions.ts';
 
 const server = setUpTestServer();
 
-async function fillNewOffer() {
-  const company = await createCompany(server);
+async function fillNewOffer(companyFields = {}) {
+  const company = await createCompany(server, companyFields);
   const app = await renderApp(server, { user: company, path: '/offers/new' });
-  await fillField('Title', 'Welder MIG/MAG');
-  await pickOption('Trade', 'Welder');
-  await fillField('Description', 'Hull sections, two shifts.');
+  await fillRequiredOfferFields();
   return { ...app, company };
+}
+
+/** Submits the form, and returns the company's newest offer as the server stores it. */
+async function publishOffer({ client }) {
+  await pressButton('Publish offer');
+  await screen.findByText('Your offer is published.');
+  const [newestOffer] = (await client.get('/me/offers')).body.items;
+  return (await client.get(`/offers/${newestOffer.id}`)).body;
 }
 
 it('leads a company without a profile through its set-up to the offer form', async () => {
@@ -22,8 +30,7 @@ it('leads a company without a profile through its set-up to the offer form', asy
 
   await pressButton('Set up company profile');
   await fillField('Company name', 'Odra Stal');
-  await pickOption('Region', 'Pomerania');
-  await fillField('City', 'Gdańsk');
+  await pickLocality('Gdańsk');
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Publish offer' })).toBeVisible();
@@ -36,6 +43,64 @@ it('names the limit under a title that is too short', async () => {
   await pressButton('Publish offer');
 
   expect(await screen.findByText('Enter at least 5 characters.')).toBeVisible();
+});
+
+it('publishes amounts as people type them', async () => {
+  const { company } = await fillNewOffer();
+  await fillField('Amount', '4 500');
+  await fillField('Up to', '5.200,50');
+  await pressControl('radio', 'Month');
+
+  const offer = await publishOffer(company);
+
+  expect(offer.pay).toEqual({
+    minAmount: 450_000,
+    maxAmount: 520_050,
+    currency: 'PLN',
+    period: 'month',
+    basis: 'gross',
+  });
+});
+
+it('publishes an allowance in its own currency', async () => {
+  const { company } = await fillNewOffer();
+  await pressButton('Hours, allowance, rotation…');
+  await fillField('Daily allowance', '28');
+  await pressControl('radio', 'Daily allowance in EUR');
+
+  const offer = await publishOffer(company);
+
+  expect(offer.workConditions.dailyAllowance).toEqual({ amount: 2800, currency: 'EUR' });
+});
+
+it('refuses an ambiguous amount', async () => {
+  await fillNewOffer();
+  await fillField('Amount', '4.500');
+
+  await pressButton('Publish offer');
+
+  expect(await screen.findByText(/can be read in two ways/)).toBeVisible();
+});
+
+it('asks for the pay of a job in Austria', async () => {
+  await fillNewOffer({ region: 'AT-4', city: 'Linz' });
+
+  await pressButton('Publish offer');
+
+  expect(await screen.findByText('A job in Austria must state its gross pay.')).toBeVisible();
+});
+
+it('duplicates an offer with all its terms', async () => {
+  const terms = { pay: HOURLY_PAY, workConditions: WORK_CONDITIONS, requiredQualifications: ['scc_operative'] };
+  const company = await createCompany(server);
+  const original = await createOffer(server, { company, ...terms });
+  await renderApp(server, { user: company, path: `/offers/${original.id}/manage` });
+
+  await pressButton('Duplicate');
+  const copy = await publishOffer(company);
+
+  expect(copy.id).not.toBe(original.id);
+  expect(copy).toMatchObject(terms);
 });
 
 it('sends one request for a double tap', async () => {

@@ -1,63 +1,52 @@
-import type { OfferSummary } from '@fach/domain/offers/offer-schemas';
+import { isExpiringSoon } from '@fach/domain/offers/offer-expiry';
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../api/use-show-error.ts';
-import { Badge } from '../../ui/badge.tsx';
-import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
-import { useConfirmation } from '../../ui/use-confirmation.ts';
-import { OfferLocationRow } from './offer-location-row.tsx';
-import { useOfferActionMutation } from './offer-queries.ts';
+import { Chip } from '../../ui/chip.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { CloseOfferSheet } from './close-offer-sheet.tsx';
+import { ExtendOfferButton } from './extend-offer-button.tsx';
+import { type PartialOffer, useOfferActionMutation } from './offer-queries.ts';
+import { OfferStatusBadge } from './offer-status-badge.tsx';
 
-export function OfferManagementCard({ offer }: { offer: OfferSummary }): ReactNode {
+export function OfferManagementCard({ offer }: { offer: PartialOffer }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const requestConfirmation = useConfirmation();
   const showError = useShowError();
   const offerAction = useOfferActionMutation(offer.id);
-  const isOpen = offer.status === 'open';
+  const [isCloseSheetOpen, setIsCloseSheetOpen] = useState(false);
 
-  async function closeOffer(): Promise<void> {
-    if (
-      await requestConfirmation({
-        title: t('offers.closeTitle'),
-        message: t('offers.closeMessage'),
-        confirmLabel: t('offers.close'),
-      })
-    ) {
-      offerAction.mutate('close', { onError: showError });
-    }
+  if (offer.removedAt) {
+    return <Notice tone="danger" message={t('offers.removedNotice')} />;
   }
-
-  function reopenOffer(): void {
-    offerAction.mutate('reopen', { onError: showError });
-  }
-
   return (
     <Card>
       <Row>
-        <Badge tone={isOpen ? 'success' : 'neutral'} label={t(`offers.statuses.${offer.status}`)} />
-        <Column isFlexible>
-          <OfferLocationRow offer={offer} />
-        </Column>
+        <OfferStatusBadge offer={offer} />
       </Row>
-      <Row isWrapping>
-        <Button
-          isFlexible
-          label={t('common.edit')}
+      {isExpiringSoon(offer, new Date()) && <ExtendOfferButton offerId={offer.id} />}
+      <Row isWrapping style={{ rowGap: 0, marginVertical: -4 }}>
+        <Chip label={t('common.edit')} requiresConnection onPress={() => router.navigate(`/offers/${offer.id}/edit`)} />
+        <Chip
+          label={t('offers.duplicate')}
           requiresConnection
-          onPress={() => router.navigate(`/offers/${offer.id}/edit`)}
+          onPress={() => router.navigate(`/offers/${offer.id}/duplicate`)}
         />
-        <Button
-          isFlexible
-          label={t(isOpen ? 'offers.close' : 'offers.reopen')}
-          requiresConnection
-          isLoading={offerAction.isPending}
-          onPress={isOpen ? closeOffer : reopenOffer}
-        />
+        {offer.status === 'open' ? (
+          <Chip label={t('offers.close')} requiresConnection onPress={() => setIsCloseSheetOpen(true)} />
+        ) : (
+          <Chip
+            label={t('offers.reopen')}
+            requiresConnection
+            disabled={offerAction.isPending}
+            onPress={() => offerAction.mutate('reopen', { onError: showError })}
+          />
+        )}
       </Row>
+      {isCloseSheetOpen && <CloseOfferSheet offerId={offer.id} onDismiss={() => setIsCloseSheetOpen(false)} />}
     </Card>
   );
 }

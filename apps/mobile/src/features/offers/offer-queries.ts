@@ -1,4 +1,5 @@
 import {
+  type CloseOptions,
   type NewOffer,
   type Offer,
   type OfferInput,
@@ -9,12 +10,15 @@ import {
 } from '@fach/domain/offers/offer-schemas';
 import { hashKey, useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { ApiClient } from '../../api/api-client.ts';
+import { hasErrorCode } from '../../api/api-errors.ts';
 import { findListItem, invalidateResources } from '../../api/query-cache.ts';
 import { type PagedQuery, useApiQuery, usePagedQuery } from '../../api/use-api-query.ts';
 import { useServices } from '../../services/services.ts';
 
+export type PartialOffer = OfferSummary & Partial<Offer>;
+
 /** `summary` comes from a cached list until the offer itself has loaded. */
-export function useOfferQuery(offerId: string): { query: UseQueryResult<Offer>; summary: OfferSummary | undefined } {
+export function useOfferQuery(offerId: string): { query: UseQueryResult<Offer>; summary: PartialOffer | undefined } {
   const { api, queryClient } = useServices();
   const query = useApiQuery({
     queryKey: ['offers', 'detail', offerId],
@@ -27,6 +31,10 @@ export function useOwnOffersQuery(status: OfferStatus): PagedQuery<OwnOfferSumma
   return usePagedQuery('offers', '/me/offers', { status });
 }
 
+export function useCompanyOffersQuery(companyId: string): PagedQuery<OfferSummary> {
+  return usePagedQuery('offers', '/offers', { companyId });
+}
+
 function useOfferMutation<Input>(
   sendRequest: (api: ApiClient, input: Input) => Promise<Offer>,
 ): UseMutationResult<Offer, Error, Input> {
@@ -36,6 +44,10 @@ function useOfferMutation<Input>(
     onSuccess: (offer) => {
       queryClient.setQueryData(['offers', 'detail', offer.id], offer);
       invalidateResources(queryClient, 'offers', 'applications');
+    },
+    onError: (error) => {
+      // The offer has expired or was removed since the screen loaded it.
+      if (hasErrorCode(error, 'offer_closed')) invalidateResources(queryClient, 'offers');
     },
   });
 }
@@ -56,6 +68,10 @@ export function useEditOfferMutation(offerId: string): UseMutationResult<Offer, 
   return useOfferMutation((api, input) => api.put<Offer>(`/offers/${offerId}`, input));
 }
 
-export function useOfferActionMutation(offerId: string): UseMutationResult<Offer, Error, 'close' | 'reopen'> {
+export function useCloseOfferMutation(offerId: string): UseMutationResult<Offer, Error, CloseOptions> {
+  return useOfferMutation((api, options) => api.post<Offer>(`/offers/${offerId}/close`, options));
+}
+
+export function useOfferActionMutation(offerId: string): UseMutationResult<Offer, Error, 'reopen' | 'extend'> {
   return useOfferMutation((api, action) => api.post<Offer>(`/offers/${offerId}/${action}`));
 }

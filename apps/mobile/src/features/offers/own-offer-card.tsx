@@ -1,22 +1,25 @@
+import { isExpiringSoon } from '@fach/domain/offers/offer-expiry';
 import type { OwnOfferSummary } from '@fach/domain/offers/offer-schemas';
-import { getTradeLabel } from '@fach/domain/trades/trades';
 import { useRouter } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../i18n/use-locale.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { ExtendOfferButton } from './extend-offer-button.tsx';
 import { OfferLocationRow } from './offer-location-row.tsx';
+import { OfferStatusBadge } from './offer-status-badge.tsx';
 
 export function OwnOfferCard({ offer }: { offer: OwnOfferSummary }): ReactNode {
   const { t } = useTranslation();
-  const locale = useLocale();
   const router = useRouter();
   return (
-    <Card onPress={() => router.navigate(`/offers/${offer.id}/manage`)}>
+    <Card
+      onPress={() => router.navigate(`/offers/${offer.id}/manage`)}
+      footer={isExpiringSoon(offer, new Date()) && <ExtendOfferButton key={offer.id} offerId={offer.id} />}
+    >
       <Column gap={4}>
         <Text variant="heading">{offer.title}</Text>
         <OfferLocationRow offer={offer} />
@@ -27,7 +30,7 @@ export function OwnOfferCard({ offer }: { offer: OwnOfferSummary }): ReactNode {
           tone={offer.applicantCount > 0 ? 'info' : 'neutral'}
           label={t('offers.applicantCount', { count: offer.applicantCount })}
         />
-        <Badge label={getTradeLabel(offer.trade, locale)} />
+        <OfferStatusBadge offer={offer} />
       </Row>
     </Card>
   );

@@ -9,6 +9,7 @@ import { Chip, ChipBar } from '../../ui/chip.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { TabScreen } from '../../ui/screen.tsx';
+import { NotificationBell } from '../notifications/notification-bell.tsx';
 import { useOwnOffersQuery } from './offer-queries.ts';
 import { OwnOfferCard } from './own-offer-card.tsx';
 
@@ -21,6 +22,7 @@ export function OwnOffersScreen(): ReactNode {
   return (
     <TabScreen
       title={t('common.tabs.offers')}
+      actions={<NotificationBell />}
       footer={
         <Button
           variant="accent"

@@ -13,12 +13,15 @@ import { isOfferSaved } from '../saved-offers/is-offer-saved.ts';
 import { addRequirementMatches, createRequirementMatcher, type OfferRequirements } from './add-requirement-matches.ts';
 import { canViewOffer } from './can-view-offer.ts';
 
-/** Selects the open and closed offers that `viewer` may see; `viewer` is null for a visitor. */
+/**
+ * Selects the open and closed offers that `viewer` may see; `viewer` is null for a visitor.
+ * `addRequirementMatches` completes the rows.
+ */
 export function selectOfferSummaries(
   context: QueryContext,
   viewer: Viewer | null,
   distanceKm: Expression<number | null> = sql.lit(null),
-): SelectQueryBuilder<Tables, 'offers', OfferSummary & OfferRequirements> {
+): SelectQueryBuilder<Tables, 'offers', Omit<OfferSummary, 'requirementMatch'> & OfferRequirements> {
   return context.database
     .selectFrom('offers')
     .select([
@@ -33,7 +36,6 @@ export function selectOfferSummaries(
       'offers.accommodation',
       'offers.requiredQualifications',
       'offers.requiredLanguages',
-      sql.lit(null).as('requirementMatch'),
       'offers.status',
       'offers.publishedAt',
       selectCompanySummary(context, sql.ref('offers.companyId')).as('company'),

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { createCompany } from '../../../test/factories/company-factories.ts';
+import { listNotifications } from '../../../test/factories/notification-factories.ts';
 import { createOffer, createOffers } from '../../../test/factories/offer-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -21,7 +22,7 @@ async function runExpiryTasksAfter(duration) {
 }
 
 async function listNotificationData(user) {
-  return (await user.client.get('/notifications')).body.items.map((notification) => notification.data);
+  return (await listNotifications(user)).map((notification) => notification.data);
 }
 
 it.each([

@@ -1,0 +1,1 @@
+export { DuplicateOfferScreen as default } from '../../../features/offers/duplicate-offer-screen.tsx';
