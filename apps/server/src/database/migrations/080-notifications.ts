@@ -3,7 +3,7 @@ import { type Kysely, sql } from 'kysely';
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     -- A fan-out inserts thousands of rows at once, so the primary key also serves the inbox, and user_id has no
-    -- foreign key. A row that outlives its account holds only ids, and is purged with the others.
+    -- foreign key. The task delete_orphaned_rows removes the rows inserted while their account is being deleted.
     create table notifications (
       user_id uuid not null,
       created_at timestamptz(3) not null,

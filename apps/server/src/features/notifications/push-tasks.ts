@@ -35,7 +35,7 @@ export async function enqueuePushBatches(
     return enqueueJob(transaction, task, { batchIds });
   }
 
-  // One job per queue, not per batch: the next job of a named queue can start a whole poll interval late.
+  // One job per queue, not per batch, so that the number of statements does not grow with the fan-out.
   const batchIdsByQueue = Map.groupBy(batchIds, (_batchId, index) => `push_fan_out_${index % FAN_OUT_QUEUE_COUNT}`);
   for (const [queueName, queueBatchIds] of batchIdsByQueue) {
     await enqueueJob(transaction, task, { batchIds: queueBatchIds }, { queueName });

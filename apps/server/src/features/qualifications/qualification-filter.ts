@@ -4,6 +4,13 @@ import { type RawBuilder, sql } from 'kysely';
 
 const CODES = QUALIFICATION_DEFINITIONS.map((definition) => definition.code);
 
+/** Lists the codes whose holder has `requiredCode` as met or comparable. */
+export function listAcceptedCodes(requiredCode: string): string[] {
+  return CODES.filter(
+    (code) => coversQualification(code, requiredCode) || isComparableQualification(code, requiredCode),
+  );
+}
+
 function holdsAnyValidQualification(codes: string[], today: string): RawBuilder<boolean> {
   return sql`exists (
     select from qualifications
@@ -18,10 +25,7 @@ function holdsAnyValidQualification(codes: string[], today: string): RawBuilder<
  * The enclosing query must select from `tradespersonProfiles`.
  */
 export function matchesQualificationFilter(requiredCode: string, today: string): RawBuilder<boolean> {
-  const acceptedCodes = CODES.filter(
-    (code) => coversQualification(code, requiredCode) || isComparableQualification(code, requiredCode),
-  );
-  return holdsAnyValidQualification(acceptedCodes, today);
+  return holdsAnyValidQualification(listAcceptedCodes(requiredCode), today);
 }
 
 /** Selects the status of `requiredCode` for a tradesperson who passes `matchesQualificationFilter`. */

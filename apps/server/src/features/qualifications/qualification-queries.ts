@@ -12,10 +12,6 @@ export function listQualifications(database: Database, tradespersonId: string): 
     .execute();
 }
 
-export async function deleteQualification(database: Database, tradespersonId: string, code: string): Promise<void> {
-  await database.deleteFrom('qualifications').where('userId', '=', tradespersonId).where('code', '=', code).execute();
-}
-
 /** Selects the input of `matchRequirements` as one value, which is null for a user without a tradesperson profile. */
 export function selectCredentials(tradespersonId: Expression<string> | string): RawBuilder<Credentials | null> {
   return sql`(

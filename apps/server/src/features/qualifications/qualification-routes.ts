@@ -8,7 +8,8 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { ApiServer } from '../../http/api-server.ts';
 import { getUser } from '../../http/authentication.ts';
-import { deleteQualification, listQualifications } from './qualification-queries.ts';
+import { deleteQualification } from './delete-qualification.ts';
+import { listQualifications } from './qualification-queries.ts';
 import { saveQualification } from './save-qualification.ts';
 
 export function registerQualificationRoutes(server: ApiServer, { database }: Dependencies): void {

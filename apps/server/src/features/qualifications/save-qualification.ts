@@ -1,6 +1,7 @@
 import { MAX_QUALIFICATION_COUNT, type Qualification } from '@fach/domain/qualifications/qualification-schemas';
 import type { Database } from '../../database/database.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
+import { indexCandidates } from '../candidates/candidate-listings.ts';
 import { listQualifications } from './qualification-queries.ts';
 
 /** Adds the qualification, or replaces the one with its code. */
@@ -39,6 +40,7 @@ export async function saveQualification(
         limit: MAX_QUALIFICATION_COUNT,
       });
     }
+    await indexCandidates(transaction, [userId]);
   });
   return qualification;
 }
