@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { Database } from '@fach/server/database/database';
 import postgres from 'postgres';
 
 export function getDevelopmentDatabaseUrl(): string {
@@ -12,7 +13,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function getSiblingDatabaseUrl(databaseName: string): string {
+export function getSiblingDatabaseUrl(databaseName: string): string {
   const url = new URL(getDevelopmentDatabaseUrl());
   url.pathname = databaseName;
   return url.href;
@@ -58,4 +59,8 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await withMaintenanceConnection(
     (sql) => sql`drop database if exists ${sql(getDatabaseName(databaseUrl))} with (force)`,
   );
+}
+
+export async function hasUsers(database: Database): Promise<boolean> {
+  return (await database.selectFrom('users').select('id').limit(1).executeTakeFirst()) !== undefined;
 }

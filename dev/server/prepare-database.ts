@@ -2,14 +2,13 @@ import { migrateDatabase } from '@fach/server/database/migrate-database';
 import { closeDependencies } from '@fach/server/dependencies';
 import { createDevDependencies } from './create-dev-dependencies.ts';
 import { createDemoData } from './demo/create-demo-data.ts';
-import { createDatabaseIfMissing } from './local-databases.ts';
+import { createDatabaseIfMissing, hasUsers } from './local-databases.ts';
 
 const dependencies = createDevDependencies();
 await createDatabaseIfMissing(dependencies.config.DATABASE_URL);
 await migrateDatabase(dependencies.config.DATABASE_URL);
 
-const existingUser = await dependencies.database.selectFrom('users').select('id').limit(1).executeTakeFirst();
-if (!existingUser) {
+if (!(await hasUsers(dependencies.database))) {
   console.log('Creating demo data');
   await createDemoData(dependencies);
 }
