@@ -54,6 +54,7 @@ export function DocumentsSection(): ReactNode {
           variant="link"
           icon={Plus}
           label={t('common.add')}
+          accessibleLabel={t('documents.add')}
           disabled={isFull}
           requiresConnection
           onPress={openForm}

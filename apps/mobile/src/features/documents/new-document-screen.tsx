@@ -34,9 +34,9 @@ export function NewDocumentScreen(): ReactNode {
         submitLabel={t(hasFailed ? 'common.retry' : 'documents.upload')}
         form={form}
         draftName="document"
+        footer={sentPercent !== null && <UploadProgress percent={sentPercent} onCancel={cancelUpload} />}
         onSubmit={submitDocument}
       >
-        {sentPercent !== null && <UploadProgress percent={sentPercent} onCancel={cancelUpload} />}
         <DocumentFileField form={form} />
         <DocumentFields />
       </FormScreen>

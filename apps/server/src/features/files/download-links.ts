@@ -19,7 +19,7 @@ export function createDownloadLink({ config, clock }: QueryContext, file: NamedF
   const { fileKey, fileName, mimeType } = file;
   const expiresAt = addDuration(clock.getNow(), LINK_DURATION);
   const signClaims = createSigner({ key: deriveKey(config.APP_SECRET, KEY_PURPOSE), algorithm: 'HS256' });
-  const token = signClaims({ fileKey, fileName, mimeType, exp: expiresAt.getTime() / 1000 });
+  const token = signClaims({ fileKey, fileName, mimeType, exp: Math.floor(expiresAt.getTime() / 1000) });
   return { url: `${config.PUBLIC_URL}/files/${token}`, expiresAt: expiresAt.toISOString(), fileName, mimeType };
 }
 
