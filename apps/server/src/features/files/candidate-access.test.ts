@@ -4,6 +4,7 @@ import { createApplication, setApplicationStatus } from '../../../test/factories
 import { createCompany } from '../../../test/factories/company-factories.ts';
 import { createCv, createDocument, createLink } from '../../../test/factories/file-factories.ts';
 import { getSuccessBody } from '../../../test/factories/get-success-body.ts';
+import { suspendUser, verifyCompany } from '../../../test/factories/moderation-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -39,14 +40,6 @@ const ACCESS_TABLE = [
   ['suspendedCompany', SUSPENDED, SUSPENDED, SUSPENDED],
 ];
 
-async function suspendUser(user) {
-  await server.database
-    .updateTable('users')
-    .set({ suspendedAt: server.clock.getNow() })
-    .where('id', '=', user.id)
-    .execute();
-}
-
 /** Signs in again, because a session lasts 180 days too. */
 function signInAfterDays(company, days) {
   server.clock.advanceTime({ days });
@@ -60,8 +53,7 @@ const CALLER_FACTORIES = {
   unverifiedCompany: () => createCompany(server),
   async verifiedCompany() {
     const company = await createCompany(server);
-    const verifiedAt = server.clock.getNow();
-    await server.database.updateTable('companyProfiles').set({ verifiedAt }).where('userId', '=', company.id).execute();
+    await verifyCompany(server, company);
     return company;
   },
   companyAppliedTo: ({ company }) => company,
@@ -80,11 +72,11 @@ const CALLER_FACTORIES = {
     return company;
   },
   async companyOfSuspendedApplicant({ tradesperson, company }) {
-    await suspendUser(tradesperson);
+    await suspendUser(server, tradesperson);
     return company;
   },
   async suspendedCompany({ company }) {
-    await suspendUser(company);
+    await suspendUser(server, company);
     return company;
   },
 };

@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { useConfirmation } from '../../ui/use-confirmation.ts';
@@ -38,15 +37,15 @@ function DeleteCvButton(): ReactNode {
   );
 }
 
-export function CvCard(): ReactNode {
+export function OwnCvControls(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const file = useCvQuery().data?.file;
   return (
-    <Card>
+    <>
       {file && <CvRow resourcePath={CV_PATH} title={t('cv.yourCv')} cv={file} action={<DeleteCvButton />} />}
       {file?.isOutdated && <Notice tone="warning" message={t('cv.outdated')} />}
       <Button variant="accent" icon={FileText} label={t('cv.generate')} onPress={() => router.navigate('/cv')} />
-    </Card>
+    </>
   );
 }
