@@ -8,6 +8,8 @@ const NON_ACCOUNT_TABLES = [
   'localities',
   'locality_keys',
   'operator_sessions',
+  'push_batches',
+  'push_tickets',
   'worker_heartbeats',
 ];
 

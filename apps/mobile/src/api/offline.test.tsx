@@ -100,6 +100,9 @@ it('discards the cache of another app version', async () => {
 
 it('launches signed in when the stored cache is unreadable', async () => {
   const { device, user } = await createDeviceWithCache();
+  // The persistence library logs the parse error.
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   await device.storage.setItem(getCacheKey(user), '{"clientState":');
 
   await renderApp(server, { device });

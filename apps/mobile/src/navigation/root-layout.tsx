@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useSyncExternalStore } from 'react';
 import { useColorScheme } from 'react-native';
 import { useLocaleSync } from '../features/accounts/use-locale-sync.ts';
 import { UpdateScreen } from '../features/app-update/update-screen.tsx';
@@ -25,22 +25,24 @@ export function RootLayout(): ReactNode {
   const { errorReporter, hideSplashScreen } = useDependencies();
   const { updateStore } = useServices();
   const theme = useNavigationTheme();
-  const userId = useSession()?.user.id;
+  const user = useSession()?.user;
   const isUpdateRequired = useSyncExternalStore(updateStore.subscribe, updateStore.isUpdateRequired);
 
   useLocaleSync();
   usePushHandling();
-  // The order of these two matters: a deferred action opens its offer after the stack is reset.
-  useResetStackOnUserChange();
-  const deferOfferAction = useDeferOfferAction();
+
+  // The route guards react to a new user first, then the stack is reset, and last a deferred action opens its offer.
+  const deferredUser = useDeferredValue(user);
+  useResetStackOnUserChange(deferredUser);
+  const deferOfferAction = useDeferOfferAction(deferredUser);
 
   useEffect(() => {
     hideSplashScreen();
   }, [hideSplashScreen]);
 
   useEffect(() => {
-    errorReporter.setUserId(userId);
-  }, [errorReporter, userId]);
+    errorReporter.setUserId(user?.id);
+  }, [errorReporter, user?.id]);
 
   return (
     <ThemeProvider value={theme}>

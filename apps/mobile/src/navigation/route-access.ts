@@ -25,7 +25,15 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   },
   {
     userKinds: ['tradesperson'],
-    routeNames: ['(tradesperson)', 'offers/[id]/apply', 'profile/edit', 'qualifications/[code]'],
+    routeNames: [
+      '(tradesperson)',
+      'cv',
+      'documents/[id]',
+      'documents/new',
+      'offers/[id]/apply',
+      'profile/edit',
+      'qualifications/[code]',
+    ],
   },
   {
     userKinds: ['company'],
@@ -33,6 +41,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
       '(company)',
       'company/edit',
       'company/verification',
+      'offers/[id]/duplicate',
       'offers/[id]/edit',
       'offers/[id]/manage',
       'offers/new',
@@ -44,7 +53,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   },
   {
     userKinds: ['visitor', 'tradesperson', 'company'],
-    routeNames: ['offers/[id]/index', 'report'],
+    routeNames: ['companies/[id]', 'offers/[id]/index', 'report'],
   },
 ];
 

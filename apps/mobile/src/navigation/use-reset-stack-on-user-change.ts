@@ -1,12 +1,11 @@
+import type { User } from '@fach/domain/accounts/account-schemas';
 import { useRouter } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useSession } from '../features/sign-in/use-session.ts';
 import { getHomeRoute } from './get-home-route.ts';
 
 /** Leaves only the home screen after sign-in and sign-out. The route guards would keep public screens in the stack. */
-export function useResetStackOnUserChange(): void {
+export function useResetStackOnUserChange(user: User | undefined): void {
   const router = useRouter();
-  const user = useSession()?.user;
   const previousUserIdRef = useRef(user?.id);
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { ListCard } from '../../ui/list-card.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Section } from '../../ui/section.tsx';
 import { AnalyticsConsentRow } from './analytics-consent-row.tsx';
+import { ExportRow } from './export-row.tsx';
 
 export function PrivacySection(): ReactNode {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function PrivacySection(): ReactNode {
       <ListCard>
         <AnalyticsConsentRow />
         <ListRow title={t('blocks.title')} onPress={() => router.navigate('/blocks')} />
+        <ExportRow />
       </ListCard>
     </Section>
   );

@@ -11,14 +11,14 @@ export interface SessionStore {
   subscribe: (listener: () => void) => () => void;
   startSession: (session: Session) => Promise<void>;
   updateUser: (user: User) => Promise<void>;
-  /** Removes the token and the cached responses. Drafts stay until the same user signs in again. */
+  /** Removes the token and the cached responses and files. Drafts stay until the same user signs in again. */
   expireSession: () => Promise<void>;
   /** Removes everything that the account has stored on the device. */
   endSession: () => Promise<void>;
 }
 
 export async function loadSessionStore(dependencies: Dependencies, queryClient: QueryClient): Promise<SessionStore> {
-  const { storage } = dependencies;
+  const { deviceFiles, storage } = dependencies;
   const listeners = new Set<() => void>();
   let session = await loadSession(dependencies);
 
@@ -34,6 +34,7 @@ export async function loadSessionStore(dependencies: Dependencies, queryClient: 
     queryClient.clear();
     await removeSession(dependencies);
     await persister.removeClient();
+    deviceFiles.deleteCachedFiles();
   }
 
   return {

@@ -1,3 +1,4 @@
+import type { User } from '@fach/domain/accounts/account-schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
@@ -6,16 +7,15 @@ import { useShowError } from '../../api/use-show-error.ts';
 import { getUserKind } from '../../navigation/route-access.ts';
 import { useServices } from '../../services/services.ts';
 import type { OfferAction } from './offer-action.ts';
-import { useSession } from './use-session.ts';
 
 /**
  * Returns a function that stores a visitor's action, which resumes once the user has signed in and has a role.
  * The caller must stay mounted until then.
  */
-export function useDeferOfferAction(): (action: OfferAction | undefined) => void {
+export function useDeferOfferAction(user: User | undefined): (action: OfferAction | undefined) => void {
   const router = useRouter();
   const { api, queryClient } = useServices();
-  const userKind = getUserKind(useSession()?.user);
+  const userKind = getUserKind(user);
   const previousUserKindRef = useRef(userKind);
   const actionRef = useRef<OfferAction>(undefined);
   const saveOffer = useMutation({

@@ -63,7 +63,7 @@ it('saves the offer after a visitor’s Save and sign-in', async () => {
   const tradesperson = await createTradesperson(server, { email: EMAIL });
   const { offer } = await openOfferAsVisitor();
 
-  await pressButton(/^Save/);
+  await pressButton('Save offer');
   await signIn();
 
   expect(await screen.findByText(offer.description)).toBeVisible();

@@ -206,6 +206,19 @@ describe('with a request in flight', () => {
       () => user.client.post('/offers', { ...OFFER_INPUT, title: TEXT_MARKERS.company }),
     );
 
+    expect(statuses).toEqual([204, 422]);
+    expect(await findRemainingData(user)).toEqual([]);
+  });
+
+  it('refuses a job alert that is created during the deletion', async () => {
+    const user = await createTradesperson(server);
+
+    const statuses = await overlapRequests(
+      'sessions',
+      () => user.client.delete('/me'),
+      () => user.client.post('/job-alerts', { filters: { searchText: TEXT_MARKERS.tradesperson } }),
+    );
+
     expect(statuses).toEqual([204, 404]);
     expect(await findRemainingData(user)).toEqual([]);
   });

@@ -46,6 +46,7 @@ it('has rows of every account table except the listed ones', async () => {
   expect(omittedTables).toEqual([
     'application_reminders',
     'attached_cvs',
+    'candidate_listings',
     'expiry_reminders',
     'rate_limit_counters',
     'sessions',

@@ -11,6 +11,7 @@ const RETAINED_REFERENCES: ColumnReference[] = [
   { table: 'applications', column: 'companyId' },
   { table: 'applications', column: 'tradespersonId' },
   { table: 'reports', column: 'reporterId' },
+  { table: 'reports', column: 'targetId' },
   { table: 'reports', column: 'targetUserId' },
   { table: 'moderationActions', column: 'userId' },
 ];
