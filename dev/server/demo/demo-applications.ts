@@ -1,7 +1,9 @@
 import { applicationInputSchema } from '@fach/domain/applications/application-schemas';
 import type { ApplicationStatus } from '@fach/domain/applications/application-status';
 import type { LocalDependencies } from '@fach/fakes/server/create-local-dependencies';
+import { saveCompanyNote } from '@fach/server/features/applications/application-queries';
 import { changeApplicationStatus } from '@fach/server/features/applications/change-application-status';
+import { markApplicationOpened } from '@fach/server/features/applications/mark-application-opened';
 import { submitApplication } from '@fach/server/features/applications/submit-application';
 import {
   type DemoApplication,
@@ -12,12 +14,12 @@ import {
 } from './demo-marketplace.ts';
 
 const STATUS_SEQUENCES: ApplicationStatus[][] = [
+  ['shortlisted'],
   [],
   ['shortlisted', 'accepted'],
   [],
   ['rejected'],
   ['withdrawn'],
-  ['shortlisted'],
   [],
 ];
 const POLISH_COVER_NOTES = [
@@ -35,7 +37,7 @@ async function createDemoApplication(
   tradesperson: DemoTradesperson,
   index: number,
 ): Promise<DemoApplication> {
-  const coverNote = pickItem(tradesperson.locale === 'pl' ? POLISH_COVER_NOTES : GERMAN_COVER_NOTES, index + 1);
+  const coverNote = pickItem(tradesperson.locale === 'pl' ? POLISH_COVER_NOTES : GERMAN_COVER_NOTES, index);
   setClockHoursAgo(dependencies, offer.ageHours * 0.8);
   const id = await submitApplication(
     dependencies,
@@ -44,6 +46,12 @@ async function createDemoApplication(
   );
 
   const statuses = pickItem(STATUS_SEQUENCES, index);
+  if (statuses.includes('shortlisted')) {
+    setClockHoursAgo(dependencies, offer.ageHours * 0.6);
+    await markApplicationOpened(dependencies, offer.company, id);
+    const note = offer.company.locale === 'pl' ? 'Zapytać o termin rozpoczęcia' : 'Nach dem Starttermin fragen';
+    await saveCompanyNote(dependencies.database, offer.company.id, id, note);
+  }
   for (const [stepIndex, toStatus] of statuses.entries()) {
     setClockHoursAgo(dependencies, offer.ageHours / (stepIndex + 2));
     const user = toStatus === 'withdrawn' ? tradesperson : offer.company;
@@ -64,7 +72,10 @@ export async function createDemoApplications(
       .filter((tradesperson) => tradesperson.trades.includes(offer.trade))
       .filter((_, index) => (index + offerIndex) % 3 !== 0);
     for (const tradesperson of applicants) {
-      applications.push(await createDemoApplication(dependencies, offer, tradesperson, applications.length));
+      // Each tradesperson passes through all of STATUS_SEQUENCES, starting at a different index.
+      const earlierCount = applications.filter((application) => application.tradesperson === tradesperson).length;
+      const sequenceIndex = tradespeople.indexOf(tradesperson) + earlierCount;
+      applications.push(await createDemoApplication(dependencies, offer, tradesperson, sequenceIndex));
     }
   }
   return applications;

@@ -59,6 +59,7 @@ export const offerReferenceSchema = offerSummarySchema.pick({
   id: true,
   title: true,
   trade: true,
+  region: true,
   city: true,
   status: true,
   company: true,

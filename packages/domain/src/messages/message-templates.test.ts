@@ -26,6 +26,13 @@ it.each([
   ['confirm_call', true],
   ['propose_call', true],
   ['ask_pay', false],
-])('reports whether %s resolves a call proposal', (laterTemplate, expectedResult) => {
-  expect(isResolvedBy(CALL_PROPOSAL, laterTemplate)).toBe(expectedResult);
+])('reports whether %s resolves a call proposal', (template, expectedResult) => {
+  expect(isResolvedBy(CALL_PROPOSAL, { ...CALL_PROPOSAL, template })).toBe(expectedResult);
+});
+
+it('does not resolve a document request with the answer for another qualification', () => {
+  const request = { template: 'request_document', parameters: { qualification: 'first_aid' } };
+  const answer = { template: 'answer_document', parameters: { qualification: 'adr', answer: 'not_held' } };
+
+  expect(isResolvedBy(request, answer)).toBe(false);
 });

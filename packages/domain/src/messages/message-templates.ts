@@ -122,7 +122,19 @@ export function listReplyOptions({ template, parameters }: TemplateContent): Tem
   }
 }
 
-/** Whether a later message with `laterTemplate` answers or replaces `content`, which then offers no replies. */
-export function isResolvedBy(content: TemplateContent, laterTemplate: TemplateCode): boolean {
-  return [content, ...listReplyOptions(content)].some((option) => option.template === laterTemplate);
+function getQualificationCode({ parameters }: TemplateContent): string | undefined {
+  return 'qualification' in parameters ? parameters.qualification : undefined;
+}
+
+/** Whether `laterContent` answers or replaces `content`, which then offers no replies. */
+export function isResolvedBy(content: TemplateContent, laterContent: TemplateContent): boolean {
+  return (
+    [content, ...listReplyOptions(content)].some(({ template }) => template === laterContent.template) &&
+    getQualificationCode(content) === getQualificationCode(laterContent)
+  );
+}
+
+/** A date before `today` can be neither proposed nor confirmed. */
+export function hasPastDate({ parameters }: TemplateOption, today: string): boolean {
+  return parameters !== null && 'date' in parameters && parameters.date < today;
 }

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/card.tsx';
 import { ApplicantOverview } from './applicant-overview.tsx';
+import { NotePreview } from './note-preview.tsx';
 import { StatusActions } from './status-actions.tsx';
 
 export function ApplicantCard({ application }: { application: ApplicationSummary }): ReactNode {
@@ -18,6 +19,7 @@ export function ApplicantCard({ application }: { application: ApplicationSummary
       }
     >
       <ApplicantOverview application={application} />
+      <NotePreview note={application.note} />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { Card } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { CompanyHeader } from '../companies/company-header.tsx';
+import { UnreadBadge } from '../messages/unread-badge.tsx';
 import { StatusBadge } from './status-badge.tsx';
 
 export function ApplicationCard({ application }: { application: ApplicationSummary }): ReactNode {
@@ -21,6 +22,7 @@ export function ApplicationCard({ application }: { application: ApplicationSumma
       <Row>
         <Row isWrapping isFlexible>
           <StatusBadge status={application.status} />
+          <UnreadBadge count={application.unreadMessageCount} />
           {offer.status === 'closed' && <Badge label={t('applications.offerClosed')} />}
         </Row>
         <Text variant="detail" color="textMuted">

@@ -1,4 +1,11 @@
-import type { Application, ApplicationInput, StatusUpdate } from '@fach/domain/applications/application-schemas';
+import type {
+  Application,
+  ApplicationInput,
+  BulkStatusResult,
+  BulkStatusUpdate,
+  NoteInput,
+  StatusUpdate,
+} from '@fach/domain/applications/application-schemas';
 import type { Offer } from '@fach/domain/offers/offer-schemas';
 import { type QueryClient, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ApiClient } from '../../api/api-client.ts';
@@ -33,13 +40,13 @@ async function changeStatus(api: ApiClient, applicationId: string, update: Statu
 }
 
 function storeApplication(queryClient: QueryClient, application: Application): void {
-  const { id, status, offerId } = application;
+  const { id, status, note, offerId } = application;
   queryClient.setQueryData(['applications', 'detail', id], application);
   queryClient.setQueryData<Offer>(
     ['offers', 'detail', offerId],
     (offer) => offer && { ...offer, application: { id, status } },
   );
-  updateListItem(queryClient, 'applications', id, { status });
+  updateListItem(queryClient, 'applications', id, { status, note });
 }
 
 export function useSubmitApplicationMutation(): UseMutationResult<Application, Error, ApplicationInput> {
@@ -47,7 +54,7 @@ export function useSubmitApplicationMutation(): UseMutationResult<Application, E
   return useMutation({
     mutationFn: (input) => submitApplication(api, input),
     onSuccess: (application) => storeApplication(queryClient, application),
-    onSettled: () => invalidateResources(queryClient, 'applications', 'offers', 'profile'),
+    onSettled: () => invalidateResources(queryClient, 'applications', 'invitations', 'offers', 'profile'),
   });
 }
 
@@ -55,6 +62,23 @@ export function useChangeStatusMutation(applicationId: string): UseMutationResul
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: (update) => changeStatus(api, applicationId, update),
+    onSuccess: (application) => storeApplication(queryClient, application),
+    onSettled: () => invalidateResources(queryClient, 'applications'),
+  });
+}
+
+export function useBulkStatusMutation(): UseMutationResult<BulkStatusResult, Error, BulkStatusUpdate> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (update) => api.patch<BulkStatusResult>('/applications', update),
+    onSettled: () => invalidateResources(queryClient, 'applications'),
+  });
+}
+
+export function useSaveNoteMutation(applicationId: string): UseMutationResult<Application, Error, NoteInput> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (input) => api.put<Application>(`/applications/${applicationId}/note`, input),
     onSuccess: (application) => storeApplication(queryClient, application),
     onSettled: () => invalidateResources(queryClient, 'applications'),
   });

@@ -1,6 +1,7 @@
-import type { Application, ApplicationSummary } from '@fach/domain/applications/application-schemas';
+import type { Application, ApplicationCounts, ApplicationSummary } from '@fach/domain/applications/application-schemas';
+import type { ApplicationStatus } from '@fach/domain/applications/application-status';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { findListItem } from '../../api/query-cache.ts';
+import { findListItem, invalidateResources } from '../../api/query-cache.ts';
 import { type PagedQuery, useApiQuery, usePagedQuery } from '../../api/use-api-query.ts';
 import { useServices } from '../../services/services.ts';
 
@@ -8,8 +9,16 @@ export function useApplicationsQuery(): PagedQuery<ApplicationSummary> {
   return usePagedQuery('applications', '/applications');
 }
 
-export function useApplicantsQuery(offerId: string): PagedQuery<ApplicationSummary> {
-  return usePagedQuery('applications', `/offers/${offerId}/applications`);
+export function useApplicantsQuery(offerId: string, status?: ApplicationStatus): PagedQuery<ApplicationSummary> {
+  return usePagedQuery('applications', `/offers/${offerId}/applications`, { status });
+}
+
+export function useApplicationCountsQuery(offerId: string): UseQueryResult<ApplicationCounts> {
+  const { api } = useServices();
+  return useApiQuery({
+    queryKey: ['applications', 'detail', 'counts', offerId],
+    queryFn: () => api.get<ApplicationCounts>(`/offers/${offerId}/application-counts`),
+  });
 }
 
 /** `summary` comes from a cached list until the application itself has loaded. */
@@ -20,7 +29,13 @@ export function useApplicationQuery(applicationId: string): {
   const { api, queryClient } = useServices();
   const query = useApiQuery({
     queryKey: ['applications', 'detail', applicationId],
-    queryFn: () => api.get<Application>(`/applications/${applicationId}`),
+    queryFn: async () => {
+      const application = await api.get<Application>(`/applications/${applicationId}`);
+      // The request has marked the application as opened, and its notifications as read.
+      void queryClient.invalidateQueries({ queryKey: ['applications', 'list'] });
+      invalidateResources(queryClient, 'notifications');
+      return application;
+    },
   });
   return {
     query,

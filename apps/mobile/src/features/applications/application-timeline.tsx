@@ -1,5 +1,5 @@
 import type { Application } from '@fach/domain/applications/application-schemas';
-import { isPendingStatus } from '@fach/domain/applications/application-status';
+import { type ApplicationStatus, isPendingStatus } from '@fach/domain/applications/application-status';
 import { formatTimestamp } from '@fach/domain/dates/date-formats';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
@@ -22,10 +22,11 @@ interface TimelineStepProps {
   state: keyof typeof MARKERS;
   title: string;
   detail: string;
+  remark?: string;
   isLast: boolean;
 }
 
-function TimelineStep({ state, title, detail, isLast }: TimelineStepProps): ReactNode {
+function TimelineStep({ state, title, detail, remark, isLast }: TimelineStepProps): ReactNode {
   const colors = useColors();
   const { icon, fill, border } = MARKERS[state];
   return (
@@ -43,6 +44,7 @@ function TimelineStep({ state, title, detail, isLast }: TimelineStepProps): Reac
         <Text variant="detail" color="textMuted">
           {detail}
         </Text>
+        {remark && <Text variant="detail">{remark}</Text>}
       </Column>
     </Row>
   );
@@ -51,6 +53,11 @@ function TimelineStep({ state, title, detail, isLast }: TimelineStepProps): Reac
 export function ApplicationTimeline({ application }: { application: Application }): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
+  const { openedAt, rejectionReason } = application;
+  const remarks: Partial<Record<ApplicationStatus, string>> = {
+    submitted: openedAt ? t('applications.openedAt', { time: formatTimestamp(openedAt, locale) }) : undefined,
+    rejected: rejectionReason ? t(`applications.rejectionReasons.${rejectionReason}`) : undefined,
+  };
   return (
     <Column role="list">
       {application.events.map(({ toStatus, createdAt }) => (
@@ -59,6 +66,7 @@ export function ApplicationTimeline({ application }: { application: Application 
           state={toStatus === 'rejected' || toStatus === 'withdrawn' ? 'ended' : 'completed'}
           title={t(`applications.statuses.${toStatus}`)}
           detail={formatTimestamp(createdAt, locale)}
+          remark={remarks[toStatus]}
           isLast={!isPendingStatus(toStatus)}
         />
       ))}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { useRequireTradesperson } from '../sign-in/use-require-tradesperson.ts';
 
 interface ApplyButtonProps {
   offer: OfferSummary;
@@ -15,9 +16,12 @@ interface ApplyButtonProps {
 export function ApplyButton({ offer, applicationId }: ApplyButtonProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const requireTradesperson = useRequireTradesperson();
 
   function openApplySheet(): void {
-    router.navigate(`/offers/${offer.id}/apply`);
+    if (requireTradesperson({ offerId: offer.id, type: 'apply' })) {
+      router.navigate(`/offers/${offer.id}/apply`);
+    }
   }
 
   if (applicationId) {

@@ -1,4 +1,5 @@
 import { applicationInputSchema, MAX_COVER_NOTE_LENGTH } from '@fach/domain/applications/application-schemas';
+import type { OfferSummary } from '@fach/domain/offers/offer-schemas';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,35 +14,39 @@ import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { CompanyHeader } from '../companies/company-header.tsx';
+import { CvAttachmentField } from '../cv/cv-attachment-field.tsx';
+import { useCvAttachment } from '../cv/use-cv-attachment.ts';
+import { useRequestPushPermission } from '../notifications/use-request-push-permission.ts';
 import { useOfferQuery } from '../offers/offer-queries.ts';
 import { CompletionPrompt } from '../profiles/completion-prompt.tsx';
 import { useProfileQuery } from '../profiles/profile-queries.ts';
 import { useSubmitApplicationMutation } from './application-mutations.ts';
 
-function ApplyForm({ offerId }: { offerId: string }): ReactNode {
+function ApplyForm({ offer }: { offer: OfferSummary }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { summary: offer } = useOfferQuery(offerId);
   const submitApplication = useSubmitApplicationMutation();
-  const form = useSchemaForm(applicationInputSchema, { offerId, coverNote: '' });
+  const requestPushPermission = useRequestPushPermission();
+  const cvAttachment = useCvAttachment(offer.region);
+  const form = useSchemaForm(applicationInputSchema, { offerId: offer.id, coverNote: '' });
 
   return (
     <FormScreen
       title={t('applications.yourApplication')}
       submitLabel={t('applications.send')}
       form={form}
-      draftName={`application:${offerId}`}
-      onSubmit={submitApplication.mutateAsync}
+      draftName={`application:${offer.id}`}
+      onSubmit={async (input) => submitApplication.mutateAsync({ ...input, attachCv: await cvAttachment.prepareCv() })}
       onSuccess={() => {
         router.back();
         showToast('success', t('applications.sentToast'));
+        requestPushPermission();
       }}
     >
-      {offer && (
-        <Card>
-          <CompanyHeader company={offer.company} offerTitle={offer.title} />
-        </Card>
-      )}
+      <Card>
+        <CompanyHeader company={offer.company} offerTitle={offer.title} />
+      </Card>
+      <CvAttachmentField attachment={cvAttachment} />
       <TextField
         control={form.control}
         name="coverNote"
@@ -58,12 +63,21 @@ function ApplyForm({ offerId }: { offerId: string }): ReactNode {
 export function ApplyScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const offerId = useIdParameter();
+  const { query: offerQuery, summary: offer } = useOfferQuery(useIdParameter());
+  const profileQuery = useProfileQuery();
+  // The CV's default language depends on the offer, so the form waits for it.
+  if (!offer) {
+    return (
+      <FormLoader title={t('applications.yourApplication')} query={offerQuery}>
+        {() => null}
+      </FormLoader>
+    );
+  }
   return (
-    <FormLoader title={t('applications.yourApplication')} query={useProfileQuery()}>
+    <FormLoader title={t('applications.yourApplication')} query={profileQuery}>
       {({ missingFields }) =>
         missingFields.length === 0 ? (
-          <ApplyForm offerId={offerId} />
+          <ApplyForm offer={offer} />
         ) : (
           <Screen title={t('applications.yourApplication')}>
             <ScrollContent>

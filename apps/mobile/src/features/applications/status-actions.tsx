@@ -1,13 +1,14 @@
 import type { Role } from '@fach/domain/accounts/account-schemas';
 import type { ApplicationSummary } from '@fach/domain/applications/application-schemas';
 import { type ApplicationStatus, getNextStatuses } from '@fach/domain/applications/application-status';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../api/use-show-error.ts';
 import { Button, type ButtonVariant } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { useConfirmation } from '../../ui/use-confirmation.ts';
 import { useChangeStatusMutation } from './application-mutations.ts';
+import { RejectionSheet } from './rejection-sheet.tsx';
 
 type TargetStatus = Exclude<ApplicationStatus, 'submitted'>;
 
@@ -30,9 +31,14 @@ export function StatusActions({ application, role, excludedStatus }: StatusActio
   const requestConfirmation = useConfirmation();
   const showError = useShowError();
   const statusChange = useChangeStatusMutation(application.id);
+  const [isRejecting, setIsRejecting] = useState(false);
   const nextStatuses = getNextStatuses(application.status, role).filter((status) => status !== excludedStatus);
 
   async function changeStatus(status: TargetStatus): Promise<void> {
+    if (status === 'rejected') {
+      setIsRejecting(true);
+      return;
+    }
     const isConfirmed =
       status === 'shortlisted' ||
       (await requestConfirmation({
@@ -60,6 +66,15 @@ export function StatusActions({ application, role, excludedStatus }: StatusActio
           onPress={() => changeStatus(status)}
         />
       ))}
+      {isRejecting && (
+        <RejectionSheet
+          applicationCount={1}
+          onReject={(rejectionReason) =>
+            statusChange.mutate({ status: 'rejected', rejectionReason }, { onError: showError })
+          }
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
     </Row>
   );
 }

@@ -7,6 +7,7 @@ import { useShowError } from '../../api/use-show-error.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { NextPageStatus } from '../../ui/paged-list.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useConfirmation } from '../../ui/use-confirmation.ts';
@@ -66,14 +67,7 @@ export function PendingInvitationsSection({ query }: { query: PagedQuery<Invitat
       {query.data?.map((invitation) => (
         <PendingInvitationCard key={invitation.id} invitation={invitation} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label={t('common.loadMore')}
-          requiresConnection
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageStatus query={query} />
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import {
   setApplicationStatus,
 } from '../../../test/factories/application-factories.ts';
 import { createMessage } from '../../../test/factories/message-factories.ts';
+import { suspendUser } from '../../../test/factories/moderation-factories.ts';
 import { listNotifications } from '../../../test/factories/notification-factories.ts';
 import { createOffer } from '../../../test/factories/offer-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -15,14 +16,10 @@ function blockUser(blocker, blockedUser) {
   return blocker.client.put(`/blocks/${blockedUser.id}`);
 }
 
-function suspendUser(user) {
-  return server.database.updateTable('users').set({ suspendedAt: new Date() }).where('id', '=', user.id).execute();
-}
-
 describe.each([
   ['the tradesperson blocks the company', ({ company, tradesperson }) => blockUser(tradesperson, company)],
   ['the company blocks the tradesperson', ({ company, tradesperson }) => blockUser(company, tradesperson)],
-  ['the company is suspended', ({ company }) => suspendUser(company)],
+  ['the company is suspended', ({ company }) => suspendUser(server, company)],
 ])('after %s', (_, endContact) => {
   async function createApplicationWithoutContact() {
     const parties = await createApplication(server);

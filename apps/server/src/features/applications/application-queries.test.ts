@@ -3,6 +3,7 @@ import { createApplication } from '../../../test/factories/application-factories
 import { COMPANY_PROFILE, createCompany } from '../../../test/factories/company-factories.ts';
 import { createOffer } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
+import { addQualification } from '../../../test/factories/qualification-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();
@@ -73,7 +74,7 @@ it('matches each applicant against the offer’s requirements', async () => {
   const company = await createCompany(server);
   const offer = await createOffer(server, { company, requiredQualifications: ['iso_9606_1_141', 'first_aid'] });
   const { tradesperson } = await createApplication(server, { company, offer });
-  await tradesperson.client.put('/me/qualifications/iso_9606_1_141', {});
+  await addQualification(tradesperson, 'iso_9606_1_141');
   await createApplication(server, { company, offer });
 
   const response = await company.client.get(`/offers/${offer.id}/applications`);

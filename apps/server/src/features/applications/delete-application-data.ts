@@ -8,12 +8,14 @@ export async function deleteApplicationData(transaction: Database, now: Date, us
   const isCompany = user.role === 'company';
   if (!isCompany) {
     await updateApplicationStatuses(transaction, now, { user, toStatus: 'withdrawn' });
+    await transaction.updateTable('applications').set({ coverNote: null }).where(isApplicationParty(user)).execute();
   }
   // A company's note is written by one party and describes the other, so either deletion removes it.
   await transaction
     .updateTable('applications')
-    .set(isCompany ? { companyNote: null } : { companyNote: null, coverNote: null })
+    .set({ companyNote: null })
     .where(isApplicationParty(user))
+    .where('companyNote', 'is not', null)
     .execute();
   await transaction.deleteFrom('messages').where('senderId', '=', user.id).execute();
   await transaction

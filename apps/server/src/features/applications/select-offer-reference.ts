@@ -7,7 +7,7 @@ import { selectCompanySummary } from '../companies/company-queries.ts';
 export function selectOfferReference(context: QueryContext, offerId: Expression<string>): RawBuilder<OfferReference> {
   const offer = context.database
     .selectFrom('offers')
-    .select(['id', 'title', 'trade', 'city', 'status'])
+    .select(['id', 'title', 'trade', 'region', 'city', 'status'])
     .select(selectCompanySummary(context, sql.ref('offers.companyId')).as('company'))
     .where('id', '=', offerId);
   return jsonObjectFrom(offer).$notNull();

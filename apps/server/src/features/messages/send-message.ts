@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getToday } from '@fach/domain/dates/dates';
 import type { Message, NewMessage } from '@fach/domain/messages/message-schemas';
-import { canSendTemplate, type TemplateContent } from '@fach/domain/messages/message-templates';
+import { canSendTemplate, hasPastDate, type TemplateContent } from '@fach/domain/messages/message-templates';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { QueryContext } from '../../dependencies.ts';
@@ -14,11 +14,11 @@ import { getThread } from './thread-queries.ts';
 
 const MESSAGE_LIMIT: RateLimit = { name: 'messages_per_day', maxCount: 500, window: { days: 1 } };
 
-function validateTemplate({ template, parameters }: TemplateContent, sender: Viewer, now: Date): void {
-  if (!canSendTemplate(template, sender.role)) {
+function validateTemplate(content: TemplateContent, sender: Viewer, now: Date): void {
+  if (!canSendTemplate(content.template, sender.role)) {
     throw createFieldError('template', 'invalid');
   }
-  if ('date' in parameters && parameters.date < getToday(now)) {
+  if (hasPastDate(content, getToday(now))) {
     throw createFieldError('parameters.date', 'date_in_past');
   }
 }
