@@ -10,7 +10,7 @@ import { CardHeader } from '../../ui/card-header.tsx';
 import { Row } from '../../ui/layout.tsx';
 
 interface CandidateOverviewProps {
-  candidate: Pick<CandidateSummary, 'displayName' | 'headline' | 'city' | 'availability' | 'availableFrom' | 'trades'>;
+  candidate: Omit<CandidateSummary, 'isSaved' | 'experienceYears'> & { experienceYears?: number };
   hasCornerAction?: boolean;
   /** Badges that precede the availability and the trades. */
   children?: ReactNode;
@@ -20,7 +20,7 @@ interface CandidateOverviewProps {
 export function CandidateOverview({ candidate, hasCornerAction, children }: CandidateOverviewProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { displayName, headline, city, availability, availableFrom, trades } = candidate;
+  const { displayName, headline, city, availability, availableFrom, trades, experienceYears = 0 } = candidate;
   return (
     <>
       <CardHeader
@@ -44,6 +44,7 @@ export function CandidateOverview({ candidate, hasCornerAction, children }: Cand
         {trades.map((trade) => (
           <Badge key={trade} label={getTradeLabel(trade, locale)} />
         ))}
+        {experienceYears > 0 && <Badge label={t('candidates.experienceYears', { count: experienceYears })} />}
       </Row>
     </>
   );

@@ -1,4 +1,4 @@
-import type { EntriesByKind, EntryKind } from '@fach/domain/entries/entry-schemas';
+import type { EntriesByKind, Entry, EntryKind } from '@fach/domain/entries/entry-schemas';
 import type { Page } from '@fach/domain/pagination/page-schemas';
 import { hashKey, useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { invalidateResources } from '../../api/query-cache.ts';
@@ -17,14 +17,14 @@ export function useEntriesQuery<Kind extends EntryKind>(kind: Kind): UseQueryRes
   });
 }
 
-export function useSaveEntryMutation<Kind extends EntryKind>(
-  kind: Kind,
+export function useSaveEntryMutation(
+  kind: EntryKind,
   { isNew }: { isNew: boolean },
-): UseMutationResult<void, Error, EntriesByKind[Kind]> {
+): UseMutationResult<void, Error, Entry> {
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: async (entry) => {
-      const createdEntry = isNew ? await api.post<EntriesByKind[Kind]>(getEntriesPath(kind), entry) : null;
+      const createdEntry = isNew ? await api.post<Entry>(getEntriesPath(kind), entry) : null;
       // After a lost response, POST returns the entry of the first request, without the edits made since.
       if (hashKey([createdEntry]) !== hashKey([entry])) {
         await api.put(`${getEntriesPath(kind)}/${entry.id}`, entry);

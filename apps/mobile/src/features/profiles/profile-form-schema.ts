@@ -1,5 +1,6 @@
 import { withErrorCode } from '@fach/domain/errors/field-errors';
 import { type Profile, profileUpdateSchema } from '@fach/domain/profiles/profile-schemas';
+import { getVisibility, toVisibilityFields, visibilitySchema } from '@fach/domain/profiles/profile-visibility';
 import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -22,11 +23,12 @@ const skillsTextSchema = z.string().transform((text, context) => {
 
 export const profileFormSchema = profileUpdateSchema
   .required({ displayName: true, trades: true, region: true, city: true, availability: true })
-  .extend({ skills: skillsTextSchema })
+  .extend({ skills: skillsTextSchema, visibility: visibilitySchema })
   .refine(
     (values) => values.availability !== 'available_from' || values.availableFrom,
     withErrorCode('required', 'availableFrom'),
-  );
+  )
+  .transform(({ visibility, ...update }) => ({ ...update, ...toVisibilityFields(visibility) }));
 
 export function toProfileFormValues(profile: Profile): DefaultValues<z.input<typeof profileFormSchema>> {
   return {
@@ -36,9 +38,11 @@ export function toProfileFormValues(profile: Profile): DefaultValues<z.input<typ
     skills: profile.skills.join(', '),
     region: profile.region ?? '',
     city: profile.city ?? '',
+    localityId: profile.localityId,
     availability: profile.availability ?? 'available_now',
     availableFrom: profile.availableFrom,
     phone: profile.phone,
-    visibleInSearch: profile.visibleInSearch,
+    // Set-up has no default, so that the tradesperson makes the choice.
+    visibility: profile.missingFields.length > 0 ? undefined : getVisibility(profile),
   };
 }

@@ -4,7 +4,6 @@ import { MAX_TRADE_COUNT, type Profile } from '@fach/domain/profiles/profile-sch
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../ui/card.tsx';
 import { ChoiceField } from '../../ui/forms/choice-field.tsx';
 import { DateField } from '../../ui/forms/date-field.tsx';
 import { FormLoader } from '../../ui/forms/form-loader.tsx';
@@ -14,16 +13,15 @@ import { PickerField } from '../../ui/forms/picker-field.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { Section } from '../../ui/section.tsx';
-import { SwitchRow } from '../../ui/switch-row.tsx';
-import { useRegionOptions } from '../regions/use-region-options.ts';
+import { LocalityField } from '../localities/locality-field.tsx';
 import { useTradeOptions } from '../trades/use-trade-options.ts';
 import { profileFormSchema, toProfileFormValues } from './profile-form-schema.ts';
 import { useProfileQuery, useUpdateProfileMutation } from './profile-queries.ts';
+import { VisibilityOptions } from './visibility-options.tsx';
 
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const tradeOptions = useTradeOptions();
-  const regionOptions = useRegionOptions();
   const updateProfile = useUpdateProfileMutation();
   const form = useSchemaForm(profileFormSchema, toProfileFormValues(profile));
   const { control } = form;
@@ -44,6 +42,10 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
           autoComplete="name"
           autoCapitalize="words"
         />
+        <LocalityField control={control} />
+        <PhoneField control={control} name="phone" label={t('profiles.fields.phone')} region={region} isOptional />
+      </Section>
+      <Section title={t('profiles.sections.work')}>
         <PickerField
           control={control}
           name="trades"
@@ -66,16 +68,6 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
           isOptional
           multiline
         />
-      </Section>
-      <Section title={t('profiles.sections.location')}>
-        <PickerField control={control} name="region" label={t('profiles.fields.region')} options={regionOptions} />
-        <TextField
-          control={control}
-          name="city"
-          label={t('profiles.fields.city')}
-          autoCapitalize="words"
-          autoComplete="postal-address-locality"
-        />
         <ChoiceField
           control={control}
           name="availability"
@@ -91,23 +83,13 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
           />
         )}
       </Section>
-      <Section title={t('profiles.sections.contact')}>
-        <PhoneField control={control} name="phone" label={t('profiles.fields.phone')} region={region} isOptional />
-        <Card>
-          <Controller
-            control={control}
-            name="visibleInSearch"
-            render={({ field }) => (
-              <SwitchRow
-                label={t('profiles.visibility.label')}
-                description={t('profiles.visibility.description')}
-                value={field.value ?? false}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </Card>
-      </Section>
+      <Controller
+        control={control}
+        name="visibility"
+        render={({ field, fieldState }) => (
+          <VisibilityOptions value={field.value} errorMessage={fieldState.error?.message} onChange={field.onChange} />
+        )}
+      />
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Profile, ProfileUpdate } from '@fach/domain/profiles/profile-schemas';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { invalidateResources } from '../../api/query-cache.ts';
 import { useApiQuery } from '../../api/use-api-query.ts';
 import { useServices } from '../../services/services.ts';
 
@@ -14,7 +15,15 @@ export function useProfileQuery(): UseQueryResult<Profile> {
 export function useUpdateProfileMutation(): UseMutationResult<Profile, Error, ProfileUpdate> {
   const { api, queryClient } = useServices();
   return useMutation({
+    // Updates of one scope run in order, so the last choice is the one that is stored.
+    scope: { id: PROFILE_PATH },
     mutationFn: (update) => api.patch<Profile>(PROFILE_PATH, update),
-    onSuccess: (profile) => queryClient.setQueryData(PROFILE_QUERY_KEY, profile),
+    onSuccess: (profile) => {
+      queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+      // An offer's distance and requirement match depend on the profile.
+      invalidateResources(queryClient, 'offers', 'cv');
+    },
+    // After a lost response, the server may have stored the update.
+    onError: () => invalidateResources(queryClient, 'profile'),
   });
 }

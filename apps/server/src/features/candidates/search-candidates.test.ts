@@ -5,6 +5,7 @@ import { createCompany } from '../../../test/factories/company-factories.ts';
 import { getSuccessBody } from '../../../test/factories/get-success-body.ts';
 import { insertCandidates } from '../../../test/factories/insert-candidates.ts';
 import { createCandidate } from '../../../test/factories/profile-factories.ts';
+import { addQualification } from '../../../test/factories/qualification-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();
@@ -60,11 +61,53 @@ it.each([
   ['radiusKm=50', 'localityId'],
   [`localityId=${SZCZECIN_ID}&radiusKm=201`, 'radiusKm'],
   ['qualification=unknown', 'qualification'],
+  ['localityId=1&radiusKm=50', 'localityId'],
   ['cursor=abc', 'cursor'],
 ])('refuses the query %s', async (queryString, path) => {
   const { client } = await createCompany(server);
 
   expect((await client.get(`/candidates?${queryString}`)).body.errors).toMatchObject([{ path }]);
+});
+
+it.each([
+  ['the same qualification', 'udt_forklift', null, ['met']],
+  ['one that implies it', 'udt_forklift_specialised', null, ['met']],
+  ['a comparable one', 'staplerschein', null, ['comparable']],
+  ['one on its last day', 'udt_forklift', '2030-01-10', ['met']],
+  ['an expired one', 'udt_forklift', '2030-01-09', []],
+  ['an unrelated one', 'sep_g1_e', null, []],
+])('applies the qualification filter to a holder of %s', async (_name, code, validUntil, expectedStatuses) => {
+  server.clock.setNow('2030-01-10T12:00:00Z');
+  await addQualification(await createCandidate(server), code, { validUntil });
+
+  const candidates = await searchCandidates('qualification=udt_forklift');
+
+  expect(candidates.map((candidate) => candidate.qualificationStatus)).toEqual(expectedStatuses);
+});
+
+it('lists a candidate with several trades once', async () => {
+  await createCandidate(server, { trades: ['welder', 'roofer'] });
+
+  expect(await searchCandidates()).toHaveLength(1);
+});
+
+it('omits a candidate who has removed the trade', async () => {
+  const { client } = await createCandidate(server, { trades: ['welder', 'roofer'] });
+
+  await client.patch('/me/tradesperson-profile', { trades: ['welder'] });
+
+  expect(await searchCandidates('trade=roofer')).toEqual([]);
+});
+
+it('reflects parallel changes to the profile and the qualifications', async () => {
+  const candidate = await createCandidate(server);
+
+  await Promise.all([
+    candidate.client.patch('/me/tradesperson-profile', { trades: ['roofer'] }),
+    addQualification(candidate, 'udt_forklift'),
+  ]);
+
+  expect(await searchCandidates('trade=roofer&qualification=udt_forklift')).toHaveLength(1);
 });
 
 it('omits an incomplete profile', async () => {

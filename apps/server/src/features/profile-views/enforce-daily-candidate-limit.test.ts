@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { createCompany } from '../../../test/factories/company-factories.ts';
 import { insertCandidates } from '../../../test/factories/insert-candidates.ts';
+import { verifyCompany } from '../../../test/factories/moderation-factories.ts';
 import { createCandidate } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -40,6 +41,17 @@ it('accepts only the 50th of two parallel candidates', async () => {
 
   const refusals = responses.filter((response) => response.status !== 200);
   expect(refusals).toMatchObject([{ status: 429, body: { code: 'rate_limited', limit: 50 } }]);
+});
+
+it.each([
+  [499, 200],
+  [500, 429],
+])('responds to a verified company after %i candidates with %i', async (viewCount, expectedStatus) => {
+  const company = await createCompanyWithViews(viewCount);
+  await verifyCompany(server, company);
+  const candidate = await createCandidate(server);
+
+  expect((await openCandidate(company, candidate.id)).status).toBe(expectedStatus);
 });
 
 it('sets Retry-After to midnight in Warsaw', async () => {

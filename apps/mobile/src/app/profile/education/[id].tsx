@@ -1,0 +1,1 @@
+export { EducationFormScreen as default } from '../../../features/entries/education-form-screen.tsx';

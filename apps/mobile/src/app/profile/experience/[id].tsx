@@ -1,0 +1,1 @@
+export { ExperienceFormScreen as default } from '../../../features/entries/experience-form-screen.tsx';

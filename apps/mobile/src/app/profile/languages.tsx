@@ -1,0 +1,1 @@
+export { LanguagesFormScreen as default } from '../../features/profiles/languages-form-screen.tsx';

@@ -1,0 +1,1 @@
+export { VisibilityScreen as default } from '../../features/profiles/visibility-screen.tsx';
