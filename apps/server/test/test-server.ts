@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as wait } from 'node:timers/promises';
 import { dropDatabase } from '@fach/dev-server/local-databases';
 import { createLocalDependencies } from '@fach/fakes/server/create-local-dependencies';
 import { runOnce } from 'graphile-worker';
@@ -15,6 +16,7 @@ import { copyTemplateDatabase } from './template-database.ts';
 
 // Longer than in production, so that a busy machine causes no 503.
 const DATABASE_TIMEOUT_SECONDS = 20;
+const HANDLER_TIMEOUT_MS = 3000;
 
 async function listEmptyTables(database) {
   const { rows } = await sql`
@@ -29,6 +31,19 @@ async function deleteAllRows(database, tableNames) {
   await sql`with ${sql.join(deletions)} delete from graphile_worker._private_jobs`.execute(database);
 }
 
+/** A handler keeps running after its connection is closed. The returned function waits for those still running. */
+function trackHandlers(httpServer) {
+  const pendingRequests = new Set();
+  httpServer.addHook('onRequest', async (request) => void pendingRequests.add(request));
+  httpServer.addHook('onSend', async (request) => void pendingRequests.delete(request));
+  return async () => {
+    const timeoutSignal = AbortSignal.timeout(HANDLER_TIMEOUT_MS);
+    while (pendingRequests.size > 0 && !timeoutSignal.aborted) {
+      await wait(5);
+    }
+  };
+}
+
 /**
  * The real server on a loopback port, with a database of its own and fakes for the other services.
  * `start` and `stop` surround each test; `start` also sets the dependencies (`clock`, `mailer`, …) as properties.
@@ -39,6 +54,7 @@ export async function createTestServer({ environment = {}, databaseTimeoutSecond
   // The tables that a migration fills keep their rows between tests.
   const dataTableNames = await listEmptyTables(database);
   let httpServer;
+  let waitForHandlers;
 
   const server = {
     async start() {
@@ -52,6 +68,7 @@ export async function createTestServer({ environment = {}, databaseTimeoutSecond
         logger: createLogger('info', { write: (line) => logLines.push(line) }),
       };
       httpServer = createServer(dependencies);
+      waitForHandlers = trackHandlers(httpServer);
       const url = await httpServer.listen({ host: '127.0.0.1', port: 0 });
       dependencies.config.PUBLIC_URL = url;
       Object.assign(server, dependencies, { dependencies, url, fileDirectory, logLines });
@@ -60,6 +77,7 @@ export async function createTestServer({ environment = {}, databaseTimeoutSecond
     async stop() {
       httpServer.server.closeAllConnections();
       await httpServer.close();
+      await waitForHandlers();
       await deleteAllRows(database, dataTableNames);
       await rm(server.fileDirectory, { recursive: true, force: true });
     },
