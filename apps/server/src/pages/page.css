@@ -111,17 +111,15 @@ small {
 }
 dd,
 label,
-legend,
-summary {
+legend {
   font-weight: 600;
 }
 blockquote {
   padding-left: 12px;
   border-left: 4px solid var(--border);
 }
-summary {
-  padding: 12px 0;
-  cursor: pointer;
+legend {
+  padding: 0 0 4px;
 }
 
 .brand {
@@ -192,7 +190,8 @@ textarea {
   display: flex;
   align-items: center;
   gap: 12px;
-  min-height: 48px;
+  min-height: 44px;
+  padding: 4px 0;
   font-weight: 400;
 }
 .option input {

@@ -41,7 +41,11 @@ export function registerPages(
   server.register(async (pages: ApiServer) => {
     await pages.register(fastifyAccepts);
     await pages.register(fastifyFormbody);
-    await pages.register(fastifyHelmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+    await pages.register(fastifyHelmet, {
+      contentSecurityPolicy: CONTENT_SECURITY_POLICY,
+      // The subdomains of PUBLIC_URL belong to other services.
+      strictTransportSecurity: { includeSubDomains: false },
+    });
 
     pages.addHook('onRoute', (route) => {
       route.schema = { ...route.schema, hide: true };

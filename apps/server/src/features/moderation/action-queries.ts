@@ -10,8 +10,16 @@ export interface ModerationAction extends Selectable<Tables['moderationActions']
   userEmail: string | null;
   userLocale: Locale;
   offerTitle: string | null;
-  hasReports: boolean;
+  /** Whether the offer or the account was reported before the action. */
+  followsReport: boolean;
 }
+
+const FOLLOWS_REPORT = sql<boolean>`exists (
+  select from reports
+  where target_user_id = moderation_actions.user_id
+    and (moderation_actions.offer_id is null or target_id = moderation_actions.offer_id)
+    and reports.created_at <= moderation_actions.created_at
+)`;
 
 function selectActions(
   database: Database,
@@ -22,7 +30,7 @@ function selectActions(
     .selectAll('moderationActions')
     .select(['users.email as userEmail', 'users.locale as userLocale'])
     .select(sql<string | null>`(select title from offers where id = moderation_actions.offer_id)`.as('offerTitle'))
-    .select(sql<boolean>`exists (select from reports where action_id = moderation_actions.id)`.as('hasReports'));
+    .select(FOLLOWS_REPORT.as('followsReport'));
 }
 
 export function findAction(database: Database, actionId: string): Promise<ModerationAction | undefined> {

@@ -36,7 +36,7 @@ export function buildActionEmail(config: Config, action: ModerationAction): Emai
     ...(offerTitle === null ? [] : [`${texts.offer}: ${offerTitle}`]),
     `${texts.reason}:\n${action.reason}`,
     ...(violation
-      ? [action.hasReports ? texts.afterReport : texts.ownInitiative, ...formatViolation(config, violation, locale)]
+      ? [action.followsReport ? texts.afterReport : texts.ownInitiative, ...formatViolation(config, violation, locale)]
       : []),
     `${texts.reference}: ${action.id}`,
   ]);

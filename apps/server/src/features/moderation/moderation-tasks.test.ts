@@ -55,6 +55,13 @@ describe('the email to the affected user', () => {
     expect(await deliverEmails(company.email)).toMatchObject([{ text: expect.stringContaining(expectedText) }]);
   });
 
+  it('states that no report caused the review', async () => {
+    const company = await createCompany(server);
+    await suspendUser(server, company);
+
+    expect(await deliverEmails(company.email)).toMatchObject([{ text: expect.stringContaining('own initiative') }]);
+  });
+
   it('does not identify the reporter', async () => {
     const { company, offer } = await createReportedOffer();
     await removeOffer(server, offer);

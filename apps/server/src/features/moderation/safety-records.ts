@@ -2,7 +2,7 @@ import type { Database } from '../../database/database.ts';
 
 /**
  * Deletes the account's blocks and the copies of its text in reports. Reports and the action log remain until they
- * are purged; they refer to the `users` row, which no longer has an address.
+ * are purged; the deletion moves them to the account's tombstone.
  */
 export async function deleteSafetyRecords(transaction: Database, userId: string): Promise<void> {
   await transaction

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { createCompany } from '../../../test/factories/company-factories.ts';
 import { getSuccessBody } from '../../../test/factories/get-success-body.ts';
+import { createMessage } from '../../../test/factories/message-factories.ts';
 import { createOperator, reportOffer } from '../../../test/factories/moderation-factories.ts';
 import { createOffer, OFFER_INPUT } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
@@ -21,9 +22,7 @@ async function readReportQueue() {
 
 async function createCompanyMessage() {
   const { application, company, tradesperson } = await createApplication(server);
-  const message = await getSuccessBody(
-    company.client.post(`/applications/${application.id}/messages`, { text: 'Pay 200 EUR first.' }),
-  );
+  const message = await createMessage(company, application, { text: 'Pay 200 EUR first.' });
   return { message, company, tradesperson };
 }
 

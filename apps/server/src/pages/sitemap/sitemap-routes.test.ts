@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { expect, it } from 'vitest';
+import { copyOffer } from '../../../test/factories/copy-offer.ts';
 import { removeOffer, suspendUser } from '../../../test/factories/moderation-factories.ts';
 import { createOffer } from '../../../test/factories/offer-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -13,18 +13,6 @@ async function readSitemap(url = '/sitemap.xml') {
   return { rootName: /^<\?xml .*\?>\n<(\w+)/.exec(body)[1], urls };
 }
 
-/** The copies share one `publishedAt`, so only the id separates two ranges. */
-async function copyOffer(offer, copyCount) {
-  const columns = sql`
-    company_id, title, trade, type, description, requirements, region, city, city_key, work_conditions,
-    required_qualifications, required_languages, status, created_at, updated_at, published_at, expires_at
-  `;
-  await sql`
-    insert into offers (id, ${columns})
-    select gen_random_uuid(), ${columns} from offers, generate_series(1, ${copyCount}::integer) where id = ${offer.id}
-  `.execute(server.database);
-}
-
 it('lists only the offers that a visitor can open', async () => {
   const openOffer = await createOffer(server);
   await createOffer(server, { status: 'closed' });
@@ -35,7 +23,8 @@ it('lists only the offers that a visitor can open', async () => {
 });
 
 it('becomes an index whose sitemaps list each offer once', async () => {
-  await copyOffer(await createOffer(server), 2 * OFFERS_PER_SITEMAP);
+  // The copies share one publishedAt, so only the id separates two ranges.
+  await copyOffer(server, await createOffer(server), Array(2 * OFFERS_PER_SITEMAP).fill({}));
 
   const index = await readSitemap();
   const sitemaps = await Promise.all(index.urls.map((url) => readSitemap(url)));
