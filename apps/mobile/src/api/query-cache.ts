@@ -48,8 +48,10 @@ export function updateListItem(queryClient: QueryClient, resourceName: ResourceN
   function updatePage(page: Page<{ id: string }>): Page<{ id: string }> {
     return { ...page, items: page.items.map((item) => (item.id === id ? { ...item, ...update } : item)) };
   }
-  queryClient.setQueriesData<InfiniteData<Page<{ id: string }>>>(
-    { queryKey: [resourceName, 'list'] },
-    (data) => data && { ...data, pages: data.pages.map(updatePage) },
-  );
+
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: [resourceName, 'list'] })) {
+    const data = query.state.data as InfiniteData<Page<{ id: string }>> | undefined;
+    // setQueryData would mark the list as fresh, which cancels a pending invalidation.
+    if (data) query.setState({ data: { ...data, pages: data.pages.map(updatePage) } });
+  }
 }

@@ -32,6 +32,10 @@ export const ROUTE_GROUPS: RouteGroup[] = [
       'documents/new',
       'offers/[id]/apply',
       'profile/edit',
+      'profile/education/[id]',
+      'profile/experience/[id]',
+      'profile/languages',
+      'profile/visibility',
       'qualifications/[code]',
     ],
   },
@@ -39,6 +43,8 @@ export const ROUTE_GROUPS: RouteGroup[] = [
     userKinds: ['company'],
     routeNames: [
       '(company)',
+      'applications/[id]/note',
+      'candidates/[id]',
       'company/edit',
       'company/verification',
       'offers/[id]/duplicate',
@@ -49,7 +55,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   },
   {
     userKinds: ['tradesperson', 'company'],
-    routeNames: ['applications/[id]', 'blocks', 'notifications', 'settings'],
+    routeNames: ['applications/[id]', 'applications/[id]/messages', 'blocks', 'notifications', 'settings'],
   },
   {
     userKinds: ['visitor', 'tradesperson', 'company'],

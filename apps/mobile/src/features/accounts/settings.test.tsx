@@ -17,7 +17,7 @@ async function openSettings(createAccount = createTradesperson) {
 }
 
 function findConsentSwitch() {
-  return screen.findByRole('switch', { name: 'Share usage statistics' });
+  return screen.findByLabelText('Share usage statistics');
 }
 
 function waitForStoredUser(user, expectedFields) {
@@ -66,7 +66,7 @@ it('turns the consent switch back when the request fails', async () => {
   await fireEvent(await findConsentSwitch(), 'valueChange', true);
 
   expect(await screen.findByText(/No connection to the server/)).toBeOnTheScreen();
-  expect(await screen.findByRole('switch', { name: 'Share usage statistics', checked: false })).toBeVisible();
+  await waitFor(async () => expect(await findConsentSwitch()).toHaveProp('value', false));
 });
 
 it('shares the export as a ZIP archive', async () => {
