@@ -29,11 +29,13 @@ function MarkAllReadButton(): ReactNode {
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const unreadCount = useUnreadCountQuery().data?.unreadCount ?? 0;
+  const unreadCountQuery = useUnreadCountQuery();
+  const unreadCount = unreadCountQuery.data?.unreadCount ?? 0;
   return (
     <Screen title={t('notifications.title')} footer={unreadCount > 0 && <MarkAllReadButton />}>
       <PagedList
         query={useNotificationsQuery()}
+        onRefresh={unreadCountQuery.refetch}
         renderItem={(notification) => <NotificationCard notification={notification} />}
         emptyState={
           <EmptyState icon={Bell} title={t('notifications.empty.title')} message={t('notifications.empty.message')}>

@@ -18,6 +18,7 @@ export function OwnQualificationsSection(): ReactNode {
       variant="link"
       icon={Plus}
       label={t('common.add')}
+      accessibleLabel={t('qualifications.add')}
       requiresConnection
       onPress={() => setIsPickerOpen(true)}
     />

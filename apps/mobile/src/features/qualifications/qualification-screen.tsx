@@ -3,6 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormLoader } from '../../ui/forms/form-loader.tsx';
+import { useDocumentsQuery } from '../documents/document-queries.ts';
 import { QualificationForm } from './qualification-form.tsx';
 import { useQualificationsQuery } from './qualification-queries.ts';
 
@@ -11,7 +12,7 @@ export function QualificationScreen(): ReactNode {
   const { t } = useTranslation();
   const { code } = useLocalSearchParams<{ code: string }>();
   const qualificationsQuery = useQualificationsQuery();
-  const documents: never[] = [];
+  const documents = useDocumentsQuery().data ?? [];
   const definition = findQualificationDefinition(code);
   if (!definition) {
     return <Redirect href="/profile" />;

@@ -2,6 +2,7 @@ import { MAX_QUALIFICATION_COUNT, type Qualification } from '@fach/domain/qualif
 import type { Database } from '../../database/database.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { indexCandidates } from '../candidates/candidate-listings.ts';
+import { lockProfile } from '../profiles/lock-profile.ts';
 import { listQualifications } from './qualification-queries.ts';
 
 /** Adds the qualification, or replaces the one with its code. */
@@ -14,12 +15,7 @@ export async function saveQualification(
 
   await database.transaction().execute(async (transaction) => {
     // The row lock serializes the user's requests, so each one counts the committed qualifications.
-    await transaction
-      .selectFrom('tradespersonProfiles')
-      .select('userId')
-      .where('userId', '=', userId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => createNotFoundError('tradesperson profile', userId));
+    await lockProfile(transaction, userId);
     if (documentId !== null) {
       await transaction
         .selectFrom('documents')
