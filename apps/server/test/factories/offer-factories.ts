@@ -43,13 +43,3 @@ export async function createOffers(server, offerCount, offerFields = {}) {
 export function saveOffer(tradesperson, offer) {
   return getSuccessBody(tradesperson.client.put(`/saved-offers/${offer.id}`));
 }
-
-/** Puts `offer` into the state in which an operator's removal leaves it. */
-export async function markOfferRemoved(server, offer) {
-  const now = server.clock.getNow();
-  await server.database
-    .updateTable('offers')
-    .set({ status: 'closed', closedAt: now, removedAt: now })
-    .where('id', '=', offer.id)
-    .execute();
-}

@@ -35,7 +35,7 @@ export const amountTextSchema = z
     const result = parseAmount(text);
     if ('errorCode' in result) {
       context.addIssue({ code: 'custom', params: withErrorCode(result.errorCode).params });
-      return z.NEVER;
+      return null;
     }
     if (result.amount > MAX_AMOUNT) {
       context.addIssue({ code: 'too_big', origin: 'number', maximum: MAX_AMOUNT / MINOR_UNITS_PER_UNIT });

@@ -50,10 +50,11 @@ export function getTransportLabel(transport: Transport, locale: Locale): string 
 }
 
 function formatRotation({ workWeeks, homeWeeks }: NonNullable<WorkConditions['rotation']>, locale: Locale): string {
+  // The no-break spaces make a narrow column wrap at the comma.
   const texts: LocalizedText = {
-    pl: `${workWeeks} tyg. pracy, ${homeWeeks} w domu`,
-    de: `${workWeeks} Wo. Arbeit, ${homeWeeks} frei`,
-    en: `${workWeeks} wk on, ${homeWeeks} off`,
+    pl: `${workWeeks} tyg. pracy, ${homeWeeks}\u00a0w\u00a0domu`,
+    de: `${workWeeks} Wo. Arbeit, ${homeWeeks}\u00a0frei`,
+    en: `${workWeeks} wk on, ${homeWeeks}\u00a0off`,
   };
   return texts[locale];
 }

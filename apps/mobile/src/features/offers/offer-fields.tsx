@@ -33,6 +33,12 @@ export function OfferFields({ control }: { control: OfferFormControl }): ReactNo
           options={offerTypeSchema.options.map((value) => ({ value, label: t(`offers.types.${value}`) }))}
         />
         <LocalityField control={control} />
+        <LanguagesField
+          control={control}
+          name="requiredLanguages"
+          label={t('offers.fields.requiredLanguages')}
+          noneLabel={t('offers.noRequiredLanguage')}
+        />
         <TextField control={control} name="description" label={t('offers.fields.description')} multiline />
         <DateField control={control} name="startDate" label={t('offers.fields.startDate')} isOptional />
       </Section>
@@ -54,12 +60,6 @@ export function OfferFields({ control }: { control: OfferFormControl }): ReactNo
         <WorkConditionFields control={control} />
       </Section>
       <Section title={t('offers.sections.requirements')}>
-        <LanguagesField
-          control={control}
-          name="requiredLanguages"
-          label={t('offers.fields.requiredLanguages')}
-          noneLabel={t('offers.noRequiredLanguage')}
-        />
         <RequiredQualificationsField control={control} name="requiredQualifications" trade={trade} />
         <TextField control={control} name="requirements" label={t('offers.fields.requirements')} isOptional multiline />
       </Section>

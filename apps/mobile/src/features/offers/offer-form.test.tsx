@@ -7,8 +7,11 @@ import { pickLocality } from '../../../test/pick-locality.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { fillField, navigateBack, pressButton, pressControl } from '../../../test/user-actions.ts';
+import * as fieldModule from '../../ui/forms/field.tsx';
 
 const server = setUpTestServer();
+
+afterEach(() => jest.restoreAllMocks());
 
 async function fillNewOffer(companyFields = {}) {
   const company = await createCompany(server, companyFields);
@@ -101,6 +104,16 @@ it('duplicates an offer with all its terms', async () => {
 
   expect(copy.id).not.toBe(original.id);
   expect(copy).toMatchObject(terms);
+});
+
+it('renders only the field that is typed in again', async () => {
+  const renderField = jest.spyOn(fieldModule, 'Field');
+  await fillNewOffer({ city: 'Unlisted village' }); // A listed one loads its locality in the background.
+  renderField.mockClear();
+
+  await fillField('Amount', '4');
+
+  expect(renderField.mock.calls.map(([props]) => props.label)).toEqual(['Amount']);
 });
 
 it('sends one request for a double tap', async () => {

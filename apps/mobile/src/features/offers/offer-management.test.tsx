@@ -1,6 +1,7 @@
 import { createApplication } from '@fach/server/test/factories/application-factories';
 import { createCompany } from '@fach/server/test/factories/company-factories';
-import { createOffer, markOfferRemoved } from '@fach/server/test/factories/offer-factories';
+import { removeOffer } from '@fach/server/test/factories/moderation-factories';
+import { createOffer } from '@fach/server/test/factories/offer-factories';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -13,7 +14,7 @@ it('rejects the waiting applicants on request when the offer closes', async () =
   await renderApp(server, { user: company, path: `/offers/${offer.id}/manage` });
 
   await pressButton('Close offer');
-  await fireEvent(screen.getByRole('switch', { name: 'Reject those still waiting' }), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('Reject those still waiting'), 'valueChange', true);
   await pressButton('Close and reject');
   await screen.findByRole('button', { name: 'Reopen offer' });
 
@@ -35,7 +36,7 @@ it('extends an expiring offer with one tap', async () => {
 it('shows no Reopen button for a removed offer', async () => {
   const company = await createCompany(server);
   const offer = await createOffer(server, { company });
-  await markOfferRemoved(server, offer);
+  await removeOffer(server, offer);
 
   await renderApp(server, { user: company, path: `/offers/${offer.id}/manage` });
 

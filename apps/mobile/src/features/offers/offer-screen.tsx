@@ -61,12 +61,12 @@ export function OfferScreen(): ReactNode {
         <QueryView query={query}>
           {(offer) => (
             <>
+              <Notice tone="warning" icon={ShieldAlert} message={t('offers.fraudWarning')} />
               <OfferTextSection title={t('offers.fields.description')} text={offer.description} />
               <OfferTextSection title={t('offers.fields.requirements')} text={offer.requirements} />
               <Text variant="detail" color="textMuted">
                 {t('offers.published', { age: formatAge(offer.publishedAt) })}
               </Text>
-              <Notice tone="warning" icon={ShieldAlert} message={t('offers.fraudWarning')} />
               <Notice icon={ShieldCheck} message={t('common.disclaimer')} />
             </>
           )}

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { createUser } from '../../../test/factories/account-factories.ts';
 import { COMPANY_PROFILE, createCompany } from '../../../test/factories/company-factories.ts';
+import { suspendUser, verifyCompany } from '../../../test/factories/moderation-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();
@@ -51,10 +52,10 @@ it.each([
   [{ description: 'Steel structures.' }, true],
 ])('after the change %j, isVerified is %s', async (change, expectedIsVerified) => {
   const profile = { ...COMPANY_PROFILE, taxId: 'PL8567346215' };
-  const { client } = await createCompany(server, profile);
-  await server.database.updateTable('companyProfiles').set({ verifiedAt: server.clock.getNow() }).execute();
+  const company = await createCompany(server, profile);
+  await verifyCompany(server, company);
 
-  const response = await client.put('/me/company-profile', { ...profile, ...change });
+  const response = await company.client.put('/me/company-profile', { ...profile, ...change });
 
   expect(response.body.isVerified).toBe(expectedIsVerified);
 });
@@ -78,7 +79,7 @@ it('shows a visitor only the public profile', async () => {
 
 it('returns 404 for a suspended company', async () => {
   const company = await createCompany(server);
-  await server.database.updateTable('users').set({ suspendedAt: server.clock.getNow() }).execute();
+  await suspendUser(server, company);
 
   expect((await server.createClient().get(`/companies/${company.id}`)).status).toBe(404);
 });

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { createCompany } from '../../../test/factories/company-factories.ts';
-import { createOffer, markOfferRemoved, OFFER_INPUT } from '../../../test/factories/offer-factories.ts';
+import { removeOffer } from '../../../test/factories/moderation-factories.ts';
+import { createOffer, OFFER_INPUT } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -10,7 +11,7 @@ const server = await setUpTestServer();
 async function createRemovedOffer() {
   const company = await createCompany(server);
   const offer = await createOffer(server, { company });
-  await markOfferRemoved(server, offer);
+  await removeOffer(server, offer);
   return { company, path: `/offers/${offer.id}` };
 }
 

@@ -37,6 +37,14 @@ it('keeps publishedAt when the offer is edited', async () => {
   expect(response.body).toMatchObject({ title: 'Welder TIG', publishedAt: offer.publishedAt });
 });
 
+it('finds an offer by its edited title', async () => {
+  const { client, offer } = await createOwnOffer();
+
+  await client.put(`/offers/${offer.id}`, { ...OFFER_INPUT, title: 'Orbital specialist' });
+
+  expect((await client.get('/offers?searchText=orbital')).body.items).toMatchObject([{ id: offer.id }]);
+});
+
 it('changes nothing when a closed offer is closed again', async () => {
   const { client, offer } = await createOwnOffer({ status: 'closed' });
 

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { createCompany } from '../../../test/factories/company-factories.ts';
-import { createOffer, createOffers, markOfferRemoved, saveOffer } from '../../../test/factories/offer-factories.ts';
+import { removeOffer } from '../../../test/factories/moderation-factories.ts';
+import { createOffer, createOffers, saveOffer } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -73,7 +74,7 @@ it('keeps a closed offer in the list', async () => {
 it('omits a removed offer', async () => {
   const { client, offer } = await createSavedOffer();
 
-  await markOfferRemoved(server, offer);
+  await removeOffer(server, offer);
 
   expect((await client.get('/saved-offers')).body.items).toEqual([]);
 });

@@ -4,7 +4,7 @@ export const companies = {
   verified: 'Firma zweryfikowana',
   contactVisibility: 'Te dane widzą tylko osoby, które aplikują na Twoje oferty.',
   openOffers: 'Otwarte oferty',
-  responseRate: 'Odpowiada na {{percent}}% aplikacji w ciągu {{dayCount}} dni',
+  responseRate: 'Odpowiada na {{percent}}% aplikacji w {{dayCount}} dni',
   responseTime_one: 'Zwykle odpowiada w ciągu doby',
   responseTime_few: 'Zwykle odpowiada w {{count}} dni',
   responseTime_many: 'Zwykle odpowiada w {{count}} dni',
