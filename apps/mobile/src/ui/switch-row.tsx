@@ -19,6 +19,7 @@ export function SwitchRow({ label, description, value, disabled, onChange }: Swi
       subtitle={description}
       trailing={
         <Switch
+          accessible
           aria-label={label}
           value={value}
           disabled={disabled}
