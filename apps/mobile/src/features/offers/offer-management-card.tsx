@@ -29,6 +29,7 @@ export function OfferManagementCard({ offer }: { offer: PartialOffer }): ReactNo
       </Row>
       {isExpiringSoon(offer, new Date()) && <ExtendOfferButton offerId={offer.id} />}
       <Row isWrapping style={{ rowGap: 0, marginVertical: -4 }}>
+        <Chip label={t('applications.viewOffer')} onPress={() => router.navigate(`/offers/${offer.id}`)} />
         <Chip label={t('common.edit')} requiresConnection onPress={() => router.navigate(`/offers/${offer.id}/edit`)} />
         <Chip
           label={t('offers.duplicate')}

@@ -30,7 +30,7 @@ export function useSaveOfferMutation(offerId: string): UseMutationResult<undefin
   const showError = useShowError();
   const path = `${LIST_PATH}/${offerId}`;
 
-  function settleCachedOffer(isSaved: boolean): void {
+  function applyMutationResult(isSaved: boolean): void {
     const hasLaterMutation = queryClient.isMutating({ mutationKey: [path] }) > 1;
     if (!hasLaterMutation) {
       updateCachedOffer(queryClient, offerId, isSaved);
@@ -45,11 +45,11 @@ export function useSaveOfferMutation(offerId: string): UseMutationResult<undefin
     onMutate: (isSaved) => updateCachedOffer(queryClient, offerId, isSaved),
     onSuccess: (_result, isSaved) => {
       // A list response that was in flight can have replaced the optimistic value.
-      settleCachedOffer(isSaved);
+      applyMutationResult(isSaved);
       return refreshSavedOffers(queryClient);
     },
     onError: (error, isSaved) => {
-      settleCachedOffer(!isSaved);
+      applyMutationResult(!isSaved);
       showError(error);
       // If only the response was lost, the server has made the change.
       invalidateResources(queryClient, 'offers');
