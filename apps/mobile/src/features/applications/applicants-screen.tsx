@@ -1,6 +1,5 @@
 import type { ApplicationSummary } from '@fach/domain/applications/application-schemas';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Eye from 'lucide-react-native/icons/eye';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
@@ -72,16 +71,9 @@ export function ApplicantsScreen(): ReactNode {
   const actions = selectedIds ? (
     <IconButton icon={X} label={t('common.cancel')} onPress={selection.endSelection} />
   ) : (
-    <>
-      <IconButton
-        icon={Eye}
-        label={t('applications.viewOffer')}
-        onPress={() => router.navigate(`/offers/${offerId}`)}
-      />
-      {selection.isAvailable && (
-        <IconButton icon={ListChecks} label={t('applications.selectSeveral')} onPress={selection.startSelection} />
-      )}
-    </>
+    selection.isAvailable && (
+      <IconButton icon={ListChecks} label={t('applications.selectSeveral')} onPress={selection.startSelection} />
+    )
   );
   const footer = selectedIds && (
     <BulkActions applicationIds={selectedIds} onSelectAll={selection.selectAll} onDone={selection.endSelection} />

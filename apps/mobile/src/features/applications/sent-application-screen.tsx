@@ -1,3 +1,4 @@
+import type { Application } from '@fach/domain/applications/application-schemas';
 import { isPendingStatus } from '@fach/domain/applications/application-status';
 import { useRouter } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
@@ -24,6 +25,10 @@ import { ApplicationTimeline } from './application-timeline.tsx';
 import { CoverNoteSection } from './cover-note-section.tsx';
 import { StatusActions } from './status-actions.tsx';
 import { useOtherParty } from './use-other-party.ts';
+
+function canBeAnsweredAfterClose({ offer, status }: Application): boolean {
+  return offer.status === 'closed' && offer.company.name !== null && isPendingStatus(status);
+}
 
 export function SentApplicationScreen(): ReactNode {
   const { t } = useTranslation();
@@ -69,7 +74,7 @@ export function SentApplicationScreen(): ReactNode {
         <QueryView query={query}>
           {(application) => (
             <>
-              {application.offer.status === 'closed' && isPendingStatus(application.status) && (
+              {canBeAnsweredAfterClose(application) && (
                 <Notice tone="warning" message={t('applications.offerClosedNotice')} />
               )}
               <ThreadPreview application={application} thread={thread} />

@@ -11,7 +11,7 @@ import { getThreadPath } from './message-queries.ts';
 import { ThreadMessage } from './thread-message.tsx';
 import type { Thread } from './use-thread.ts';
 
-const PREVIEW_MESSAGE_COUNT = 3;
+const PREVIEW_MESSAGE_COUNT = 2;
 
 /** The latest messages, for the application's screen. */
 export function ThreadPreview({ application, thread }: { application: Application; thread: Thread }): ReactNode {

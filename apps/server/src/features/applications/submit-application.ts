@@ -7,6 +7,7 @@ import { consumeRateLimit, type RateLimit } from '../../http/rate-limits.ts';
 import { trackEvent } from '../accounts/track-event.ts';
 import { attachCv } from '../cv/cv-queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
+import { markNotificationsRead } from '../notifications/mark-notifications-read.ts';
 import { canViewOffer } from '../offers/can-view-offer.ts';
 
 const APPLICATION_LIMIT: RateLimit = { name: 'applications_per_day', maxCount: 100, window: { days: 1 } };
@@ -72,6 +73,7 @@ export async function submitApplication(
       await attachCv(transaction, id, tradespersonId);
     }
     await consumeRateLimit(transaction, APPLICATION_LIMIT, tradespersonId, now);
+    await markNotificationsRead(transaction, now, tradespersonId, { type: 'invitation', offerId });
     await createNotifications(transaction, now, [
       { userId: companyId, data: { type: 'application_status', applicationId: id } },
     ]);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { QueryContext } from '../../dependencies.ts';
 import { canContact } from '../applications/application-access.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
+import { markNotificationsRead } from '../notifications/mark-notifications-read.ts';
 import { INVITATION_STATUS } from './invitation-queries.ts';
 
 /** Changes nothing unless the invitation is pending. */
@@ -23,6 +24,7 @@ export async function declineInvitation(
       .returning(['companyId', 'offerId'])
       .executeTakeFirst();
     if (invitation) {
+      await markNotificationsRead(transaction, now, candidateId, { type: 'invitation', invitationId });
       await createNotifications(transaction, now, [
         {
           userId: invitation.companyId,

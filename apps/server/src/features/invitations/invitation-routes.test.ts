@@ -148,3 +148,14 @@ it('shows a blocked company its invitation as pending, without the name', async 
 
   expect(await listInvitations(company)).toMatchObject([{ status: 'pending', candidateName: null }]);
 });
+
+it.each([
+  ['applying', ({ company, offer, tradesperson }) => createApplication(server, { company, offer, tradesperson })],
+  ['declining', ({ invitation, tradesperson }) => declineInvitation(tradesperson, invitation)],
+])('marks the invitation’s notification as read after %s', async (_, answerInvitation) => {
+  const parties = await createInvitation(server);
+
+  await answerInvitation(parties);
+
+  expect(await listNotifications(parties.tradesperson)).toMatchObject([{ readAt: expect.any(String) }]);
+});

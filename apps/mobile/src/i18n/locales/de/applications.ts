@@ -2,7 +2,7 @@ export const applications = {
   apply: 'Bewerben',
   applied: 'Beworben',
   viewStatus: 'Zum Status',
-  viewOffer: 'Angebot ansehen',
+  viewOffer: 'Ansehen',
   yourApplication: 'Ihre Bewerbung',
   send: 'Bewerbung senden',
   sentToast: 'Ihre Bewerbung wurde gesendet.',

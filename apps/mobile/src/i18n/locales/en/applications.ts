@@ -2,7 +2,7 @@ export const applications = {
   apply: 'Apply',
   applied: 'Applied',
   viewStatus: 'View status',
-  viewOffer: 'View offer',
+  viewOffer: 'View',
   yourApplication: 'Your application',
   send: 'Send application',
   sentToast: 'Your application is sent.',

@@ -2,7 +2,7 @@ export const applications = {
   apply: 'Aplikuj',
   applied: 'Wysłano',
   viewStatus: 'Zobacz status',
-  viewOffer: 'Zobacz ofertę',
+  viewOffer: 'Podgląd',
   yourApplication: 'Twoja aplikacja',
   send: 'Wyślij aplikację',
   sentToast: 'Aplikacja została wysłana.',
