@@ -4,7 +4,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button.tsx';
 import { ListCard } from './list-card.tsx';
-import { SCREEN_PADDING } from './theme.ts';
+import { CARD_RADIUS, SCREEN_PADDING, useColors } from './theme.ts';
 
 interface ActionMenuProps {
   onClose: () => void;
@@ -15,11 +15,12 @@ interface ActionMenuProps {
 /** A few actions at the bottom of the screen. It is open while it is mounted. */
 export function ActionMenu({ onClose, children }: ActionMenuProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const colors = useColors();
+  const paddingBottom = SCREEN_PADDING + useSafeAreaInsets().bottom;
   return (
     <Modal transparent animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <View style={[styles.backdrop, { paddingBottom: SCREEN_PADDING + insets.bottom }]}>
-        <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Pressable aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]} onPress={onClose} />
+      <View style={[styles.panel, { paddingBottom, backgroundColor: colors.background }]}>
         <ListCard>{children}</ListCard>
         <Button label={t('common.cancel')} onPress={onClose} />
       </View>
@@ -28,11 +29,12 @@ export function ActionMenu({ onClose, children }: ActionMenuProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    gap: 8,
+  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.6)' },
+  panel: {
+    marginTop: 'auto',
+    gap: 12,
     padding: SCREEN_PADDING,
-    backgroundColor: 'rgba(0, 0, 0, 0.6)',
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
   },
 });

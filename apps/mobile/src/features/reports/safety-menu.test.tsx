@@ -1,4 +1,6 @@
+import { createApplication } from '@fach/server/test/factories/application-factories';
 import { createCompany } from '@fach/server/test/factories/company-factories';
+import { createMessage } from '@fach/server/test/factories/message-factories';
 import { createOffer } from '@fach/server/test/factories/offer-factories';
 import { createTradesperson } from '@fach/server/test/factories/profile-factories';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -56,6 +58,19 @@ describe('reporting', () => {
 
     await screen.findByText(SENT_MESSAGE);
     expect(await listStoredReports()).toMatchObject([{ reporterId: null, reporterEmail: 'visitor@example.com' }]);
+  });
+
+  it('refers to one received message', async () => {
+    const { application, company, tradesperson } = await createApplication(server);
+    const message = await createMessage(company, application);
+    await renderApp(server, { user: tradesperson, path: `/applications/${application.id}/messages` });
+
+    await pressButton('Report message');
+    await pressControl('radio', 'Insults or harassment');
+    await pressButton('Send report');
+
+    await screen.findByText(SENT_MESSAGE);
+    expect(await listStoredReports()).toMatchObject([{ targetType: 'message', targetId: message.id }]);
   });
 
   it('sends nothing without a reason', async () => {

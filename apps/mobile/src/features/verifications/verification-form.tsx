@@ -4,9 +4,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormLayout } from '../../ui/forms/form-layout.tsx';
+import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
-import { useFormSubmission } from '../../ui/forms/use-form-submission.ts';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { ListCard } from '../../ui/list-card.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -24,10 +23,14 @@ export function VerificationForm({ verification }: { verification: Verification 
   const { taxId, registerNumber, rejectionReason } = verification;
   const requestVerification = useRequestVerificationMutation();
   const form = useSchemaForm(createVerificationInputSchema(taxId), { registerNumber: registerNumber ?? '' });
-  const submission = useFormSubmission(form, requestVerification.mutateAsync);
 
   return (
-    <FormLayout title={t('verifications.title')} submitLabel={t('verifications.request')} submission={submission}>
+    <FormScreen
+      title={t('verifications.title')}
+      submitLabel={t('verifications.request')}
+      form={form}
+      onSubmit={requestVerification.mutateAsync}
+    >
       {rejectionReason && <Notice tone="warning" message={t('verifications.rejection', { reason: rejectionReason })} />}
       <ListCard>
         {EXPLANATIONS.map(({ name, icon }) => (
@@ -46,9 +49,9 @@ export function VerificationForm({ verification }: { verification: Verification 
         hint={taxId ? t('verifications.hintWithTaxId', { taxId }) : t('verifications.hintWithoutTaxId')}
         isOptional={taxId !== null}
         autoCorrect={false}
-        returnKeyType="send"
-        onSubmitEditing={submission.submitForm}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
-    </FormLayout>
+    </FormScreen>
   );
 }

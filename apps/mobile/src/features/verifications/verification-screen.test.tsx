@@ -7,32 +7,33 @@ import { fillField, pressButton } from '../../../test/user-actions.ts';
 
 const server = setUpTestServer();
 
-it('requests verification with a register number', async () => {
-  await renderApp(server, { user: await createCompany(server), path: '/company' });
+async function openVerification(company) {
+  await renderApp(server, { user: company, path: '/company' });
   await pressButton(/^Verification/);
+}
+
+it('requests verification with a register number', async () => {
+  await openVerification(await createCompany(server));
 
   await fillField('Register number', 'KRS 0000123456');
   await pressButton('Request verification');
 
-  expect(await screen.findByText('We are checking your request')).toBeVisible();
+  expect(await screen.findByRole('button', { name: /We are checking your request/ })).toBeVisible();
 });
 
 it('requests verification with only the tax ID', async () => {
-  await renderApp(server, {
-    user: await createCompany(server, { taxId: 'PL1234563218' }),
-    path: '/company/verification',
-  });
+  await openVerification(await createCompany(server, { taxId: 'PL1234563218' }));
 
   await pressButton('Request verification');
 
-  expect(await screen.findByText('We are checking your request')).toBeVisible();
+  expect(await screen.findByRole('button', { name: /We are checking your request/ })).toBeVisible();
 });
 
 it('shows the reason for a rejection', async () => {
   const company = await createCompany(server);
   await rejectVerification(server, company, 'Nobody answered.');
 
-  await renderApp(server, { user: company, path: '/company/verification' });
+  await openVerification(company);
 
   expect(await screen.findByText('We could not verify your company: Nobody answered.')).toBeVisible();
 });

@@ -2,8 +2,7 @@ export const verifications = {
   title: 'Firmenprüfung',
   request: 'Prüfung beantragen',
   registerNumber: 'Registernummer',
-  hintWithTaxId:
-    'Wir verwenden Ihre USt-IdNr. {{taxId}}. Eine HRB-, FN-, KRS- oder REGON-Nummer hilft bei der Suche.',
+  hintWithTaxId: 'Wir verwenden Ihre USt-IdNr. {{taxId}}. Eine HRB-, FN-, KRS- oder REGON-Nummer hilft bei der Suche.',
   hintWithoutTaxId: 'HRB mit Amtsgericht, FN, KRS oder REGON. Oder ergänzen Sie die USt-IdNr. im Firmenprofil.',
   rejection: 'Wir konnten Ihre Firma nicht bestätigen: {{reason}}',
   statuses: {
