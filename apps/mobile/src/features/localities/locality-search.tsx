@@ -14,7 +14,7 @@ import { Text } from '../../ui/text.tsx';
 import { useLocale } from '../../i18n/use-locale.ts';
 import { GeoNamesCredit } from './geonames-credit.tsx';
 import { useLocalitySuggestionsQuery } from './locality-queries.ts';
-import { useNearestLocalityMutation } from './use-nearest-locality-mutation.ts';
+import { useNearestLocality } from './use-nearest-locality.ts';
 
 const SUGGESTION_DEBOUNCE_MS = 150;
 
@@ -67,7 +67,7 @@ export function LocalitySearch({ header, autoFocus, onSelect, onSelectUnlisted }
   const { t } = useTranslation();
   const [inputText, setInputText] = useState('');
   const searchText = inputText.trim();
-  const nearestMutation = useNearestLocalityMutation();
+  const { findLocality, isPending } = useNearestLocality(onSelect);
 
   return (
     <ScrollContent>
@@ -83,9 +83,9 @@ export function LocalitySearch({ header, autoFocus, onSelect, onSelectUnlisted }
         <Button
           icon={LocateFixed}
           label={t('localities.useMyLocation')}
-          isLoading={nearestMutation.isPending}
+          isLoading={isPending}
           requiresConnection
-          onPress={() => nearestMutation.mutate(undefined, { onSuccess: (locality) => locality && onSelect(locality) })}
+          onPress={findLocality}
         />
       ) : (
         <LocalitySuggestions searchText={searchText} onSelect={onSelect} />

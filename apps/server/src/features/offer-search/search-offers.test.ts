@@ -6,7 +6,7 @@ import { createTradesperson } from '../../../test/factories/profile-factories.ts
 import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { listAllOffers, listOfferIds } from '../../../test/list-offers.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { MAX_SCANNED_OFFER_COUNT } from './search-offers.ts';
+import { MAX_SCANNED_OFFER_COUNT } from './match-queries.ts';
 
 const server = await setUpTestServer();
 

@@ -45,6 +45,8 @@ type AttributeValues = string | number | boolean | (string | number)[] | null | 
 
 /** PostgreSQL rejects a lexeme of more than 2,046 bytes. */
 const MAX_LEXEME_LENGTH = 200;
+/** Every offer has this lexeme. A query that has only a negation would read the whole GIN index. */
+const UNIVERSAL_LEXEME = "'#'";
 const FIRST_PAY_BAND_START = 1000;
 const PAY_BAND_RATIO = 1.1;
 
@@ -70,9 +72,13 @@ function toAttributeLexemes(name: AttributeName | 'language', values: AttributeV
     .map((value) => toLexeme(`#${name}=${String(value)}`));
 }
 
-/** A prefix search for one letter would read a large part of the index, so initials are indexed as words. */
+/** A prefix search for one or two letters would read a large part of the index, so those are indexed as words. */
+function listShortPrefixes(word: string): string[] {
+  return [word.slice(0, 1), word.slice(0, 2)];
+}
+
 function toPrefixQuery(word: string): string {
-  return word.length === 1 ? toLexeme(word) : `${toLexeme(word)}:*`;
+  return listShortPrefixes(word).includes(word) ? toLexeme(word) : `${toLexeme(word)}:*`;
 }
 
 function joinAlternatives(queries: string[]): string {
@@ -87,7 +93,6 @@ function toClauseQuery({ trades, wordGroups }: SearchClause): string {
 /** Returns the text form of the offer's `tsvector`. */
 export function buildSearchVector(offer: IndexedOffer): string {
   const words = splitIntoWords([offer.title, offer.companyName, offer.description, offer.requirements].join(' '));
-  const initials = words.map((word) => word.charAt(0));
   const attributes: Record<AttributeName, AttributeValues> = {
     ...offer,
     country: getRegionCountry(offer.region),
@@ -99,7 +104,8 @@ export function buildSearchVector(offer: IndexedOffer): string {
   const languages = offer.requiredLanguages.map((skill) => skill.language);
 
   return [
-    ...new Set([...words, ...initials].map(toLexeme)),
+    UNIVERSAL_LEXEME,
+    ...new Set([...words, ...words.flatMap(listShortPrefixes)].map(toLexeme)),
     ...ATTRIBUTE_NAMES.flatMap((name) => toAttributeLexemes(name, attributes[name])),
     ...toAttributeLexemes('language', languages),
   ].join(' ');
@@ -120,7 +126,7 @@ export function buildSearchQuery(filters: OfferFilters): string | null {
 
   const conditions = [
     ...attributeLexemes.filter((lexemes) => lexemes.length > 0).map(joinAlternatives),
-    ...toAttributeLexemes('language', excludedLanguage).map((lexeme) => `!${lexeme}`),
+    ...toAttributeLexemes('language', excludedLanguage).map((lexeme) => `${UNIVERSAL_LEXEME} & !${lexeme}`),
     ...(searchText ? parseSearchText(searchText).map(toClauseQuery) : []),
   ];
   return conditions.length > 0 ? conditions.join(' & ') : null;

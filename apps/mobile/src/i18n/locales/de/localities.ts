@@ -1,6 +1,8 @@
 export const localities = {
   search: 'Stadt oder Dorf',
   useMyLocation: 'Meinen Standort verwenden',
+  nearMe: 'In der Nähe',
+  locating: 'Ortung …',
   useUnlisted: 'Nicht dabei? „{{name}}“ übernehmen',
   nearest: 'Nächstgelegener Ort',
   nearestHint: 'Wählen Sie aus der Liste den Ort, der „{{name}}“ am nächsten liegt. Von dort messen wir Entfernungen.',

@@ -1,7 +1,6 @@
 export const offerSearch = {
   searchText: 'Beruf, Stichwort, Firma',
   filters: 'Filter',
-  nearMe: 'In der Nähe',
   pay: 'Lohn',
   minHourlyPay: 'Mindestens pro Stunde',
   minHourlyPayHint: 'Tages- und Monatslöhne rechnen wir auf Stunden um. Sie sehen nur Angebote in dieser Währung.',

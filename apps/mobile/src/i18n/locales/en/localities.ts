@@ -1,6 +1,8 @@
 export const localities = {
   search: 'Town or village',
   useMyLocation: 'Use my location',
+  nearMe: 'Near me',
+  locating: 'Locating…',
   useUnlisted: 'Not listed? Use “{{name}}”',
   nearest: 'Nearest town',
   nearestHint: 'Choose the listed place nearest to “{{name}}”. It is used to work out distances.',

@@ -1,7 +1,6 @@
 export const offerSearch = {
   searchText: 'Trade, skill or company',
   filters: 'Filters',
-  nearMe: 'Near me',
   pay: 'Pay',
   minHourlyPay: 'Minimum per hour',
   minHourlyPayHint: 'Daily and monthly pay is converted to hours. Only offers in this currency are shown.',

@@ -1,6 +1,8 @@
 export const localities = {
   search: 'Miasto lub wieś',
   useMyLocation: 'Użyj mojej lokalizacji',
+  nearMe: 'Blisko mnie',
+  locating: 'Ustalam…',
   useUnlisted: 'Nie ma na liście? Użyj „{{name}}”',
   nearest: 'Najbliższa miejscowość',
   nearestHint: 'Wybierz z listy miejscowość najbliższą miejscu „{{name}}”. Od niej liczymy odległości.',

@@ -1,7 +1,6 @@
 export const offerSearch = {
   searchText: 'Zawód, umiejętność, firma',
   filters: 'Filtry',
-  nearMe: 'Blisko mnie',
   pay: 'Stawka',
   minHourlyPay: 'Minimum za godzinę',
   minHourlyPayHint: 'Dniówki i pensje przeliczamy na godziny. Zobaczysz tylko oferty w tej walucie.',
