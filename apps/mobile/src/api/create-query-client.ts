@@ -1,19 +1,30 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { ApiError } from './api-errors.ts';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import type { ErrorReporter } from '../ports/error-reporter.ts';
+import { ApiError, NetworkError } from './api-errors.ts';
 import { MAX_CACHE_AGE_MS } from './cache-persistence.ts';
+import { UploadCancelledError } from './upload-cancelled-error.ts';
 
 const STALE_TIME_MS = 15_000;
 const MAX_RETRY_COUNT = 1;
+/** None of these is a defect of the app. The server reports its own errors. */
+const EXPECTED_ERROR_CLASSES = [ApiError, NetworkError, UploadCancelledError];
 
 function isTemporaryError(error: Error): boolean {
   return !(error instanceof ApiError) || error.problem.status >= 500;
 }
 
 /** `onRefreshError` receives the failures that a screen hides by showing its cached data. */
-export function createQueryClient(onRefreshError: (error: Error) => void): QueryClient {
+export function createQueryClient(errorReporter: ErrorReporter, onRefreshError: (error: Error) => void): QueryClient {
+  function reportUnexpectedError(error: Error): void {
+    const isExpected = EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass);
+    if (!isExpected) errorReporter.reportError(error);
+  }
+
   return new QueryClient({
+    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
     queryCache: new QueryCache({
       onError: (error, query) => {
+        reportUnexpectedError(error);
         if (query.state.data === undefined) {
           return;
         }

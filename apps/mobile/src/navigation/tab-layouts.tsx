@@ -7,15 +7,20 @@ import Send from 'lucide-react-native/icons/send';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconSource } from '../ui/icon.tsx';
 import { TYPOGRAPHY, useColors } from '../ui/theme.ts';
 
 const TAB_BAR_HEIGHT = 62;
+/** Below this width the longest label, "Bewerbungen", fits only at the smaller font size. */
+const NARROW_WINDOW_WIDTH = 380;
+const NARROW_LABEL_STYLE = { ...TYPOGRAPHY.caption, fontSize: 11 };
 
 function TabLayout({ tabs }: { tabs: { name: string; title: string; icon: IconSource }[] }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <Tabs
       screenOptions={{
@@ -23,7 +28,7 @@ function TabLayout({ tabs }: { tabs: { name: string; title: string; icon: IconSo
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: TYPOGRAPHY.caption,
+        tabBarLabelStyle: width < NARROW_WINDOW_WIDTH ? NARROW_LABEL_STYLE : TYPOGRAPHY.caption,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface },
       }}
     >

@@ -18,7 +18,7 @@ export async function createServices(dependencies: Dependencies): Promise<Servic
     showToast('error', getErrorMessage(error, i18n.t));
   }
 
-  const queryClient = createQueryClient(showError);
+  const queryClient = createQueryClient(dependencies.errorReporter, showError);
   const sessionStore = await loadSessionStore(dependencies, queryClient);
   const updateStore = createUpdateStore();
   const api = createApiClient({
