@@ -33,7 +33,7 @@ describe('pushes', () => {
   it('opens the application of a tapped push', async () => {
     const { application, tradesperson } = await createApplication(server, { status: 'shortlisted' });
     const { device } = await renderApp(server, { user: tradesperson });
-    await screen.findByRole('button', { name: /^Notifications/ });
+    await screen.findByRole('heading', { name: 'Jobs' });
 
     await act(() => device.pushNotifications.tapPush({ type: 'application_status', applicationId: application.id }));
 
@@ -151,8 +151,8 @@ describe('the settings', () => {
     const user = await createTradesperson(server);
     await renderApp(server, { user, path: '/settings' });
 
-    await fireEvent(await screen.findByRole('switch', { name: 'Messages' }), 'valueChange', false);
-    await fireEvent(await screen.findByRole('switch', { name: 'Job alerts' }), 'valueChange', false);
+    await fireEvent(await screen.findByLabelText('Messages'), 'valueChange', false);
+    await fireEvent(await screen.findByLabelText('Job alerts'), 'valueChange', false);
 
     await waitFor(async () => {
       const response = await user.client.get('/me/notification-settings');
@@ -164,9 +164,9 @@ describe('the settings', () => {
     const { device } = await renderApp(server, { user: await createTradesperson(server), path: '/settings' });
     device.interceptors.set('PATCH /me/notification-settings', () => Promise.reject(new Error('connection lost')));
 
-    await fireEvent(await screen.findByRole('switch', { name: 'Messages' }), 'valueChange', false);
+    await fireEvent(await screen.findByLabelText('Messages'), 'valueChange', false);
     await screen.findByRole('alert');
 
-    expect(await screen.findByRole('switch', { name: 'Messages', checked: true })).toBeVisible();
+    await waitFor(() => expect(screen.getByLabelText('Messages')).toHaveProp('on', true));
   });
 });

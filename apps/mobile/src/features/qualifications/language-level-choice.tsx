@@ -22,7 +22,7 @@ export function LanguageLevelChoice({ skill, onChange }: LanguageLevelChoiceProp
   const locale = useLocale();
   const label = t('qualifications.fields.level', { language: getLanguageLabel(skill.language, locale) });
   return (
-    <Column>
+    <Column style={{ paddingTop: 8 }}>
       <Text variant="detail" color="textMuted">
         {label}
       </Text>

@@ -2,15 +2,19 @@ import type { Document } from '@fach/domain/documents/document-schemas';
 import type { QualificationDefinition } from '@fach/domain/qualifications/qualification-catalogue';
 import { type Qualification, qualificationInputSchema } from '@fach/domain/qualifications/qualification-schemas';
 import { isVocationalQualification } from '@fach/domain/qualifications/requirement-match';
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale.ts';
+import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { DateField } from '../../ui/forms/date-field.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { PickerField } from '../../ui/forms/picker-field.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { Column, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { DeleteQualificationButton } from './delete-qualification-button.tsx';
@@ -27,6 +31,7 @@ interface QualificationFormProps {
 export function QualificationForm({ definition, qualification, documents }: QualificationFormProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
+  const router = useRouter();
   const { code, labels, typicalValidityMonths } = definition;
   const saveMutation = useSaveQualificationMutation(code);
   const form = useSchemaForm(qualificationInputSchema, qualificationInputSchema.parse(qualification ?? {}));
@@ -65,17 +70,26 @@ export function QualificationForm({ definition, qualification, documents }: Qual
         submitBehavior="blurAndSubmit"
         isOptional
       />
-      {documents.length > 0 ? (
-        <PickerField
-          control={form.control}
-          name="documentId"
-          label={t('qualifications.fields.document')}
-          options={documents.map(({ id, title }) => ({ value: id, label: title }))}
-          isOptional
-        />
-      ) : (
-        <Notice message={t('qualifications.fields.documentHint')} />
-      )}
+      <Column>
+        {documents.length > 0 && (
+          <PickerField
+            control={form.control}
+            name="documentId"
+            label={t('qualifications.fields.document')}
+            options={documents.map(({ id, title }) => ({ value: id, label: title }))}
+            isOptional
+          />
+        )}
+        <Row>
+          <Button
+            variant="link"
+            icon={Plus}
+            label={t('documents.add')}
+            requiresConnection
+            onPress={() => router.push('/documents/new')}
+          />
+        </Row>
+      </Column>
       {qualification && <DeleteQualificationButton code={code} onConfirm={() => form.reset()} />}
     </FormScreen>
   );

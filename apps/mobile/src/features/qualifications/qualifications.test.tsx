@@ -1,5 +1,6 @@
 import { createApplication } from '@fach/server/test/factories/application-factories';
 import { createCompany } from '@fach/server/test/factories/company-factories';
+import { createDocument } from '@fach/server/test/factories/file-factories';
 import { createOffer } from '@fach/server/test/factories/offer-factories';
 import { createTradesperson } from '@fach/server/test/factories/profile-factories';
 import { addQualification } from '@fach/server/test/factories/qualification-factories';
@@ -129,16 +130,20 @@ it('shows no badge on an offer without requirements', async () => {
   expect(await screen.findByRole('button', { name: /Welder MIG\/MAG/ })).not.toHaveTextContent(/You meet/);
 });
 
-it('adds a qualification with its expiry date and scope from the profile', async () => {
-  await renderApp(server, { user: await createTradesperson(server), path: '/profile' });
+it('adds a qualification with its expiry date, scope and document from the profile', async () => {
+  const user = await createTradesperson(server);
+  await createDocument(user, { title: 'TIG certificate' });
+  await renderApp(server, { user, path: '/profile' });
 
   await pickOption('Add a qualification', 'TIG welding 141 (EN ISO 9606-1)');
   await pickDate('Valid until', '2099-09-12');
   await fillField('Scope', '141 T BW FM5 H-L045');
+  await pickOption('Document', 'TIG certificate');
   await pressButton('Save');
 
   expect(await screen.findByText('Valid until 12 September 2099')).toBeVisible();
   expect(screen.getByText('141 T BW FM5 H-L045')).toBeVisible();
+  expect(screen.getByText('Document attached')).toBeVisible();
 });
 
 it('deletes an edited qualification after one confirmation', async () => {

@@ -1,5 +1,6 @@
 import { listSuggestedQualifications } from '@fach/domain/qualifications/list-suggested-qualifications';
 import {
+  findOriginalQualificationName,
   QUALIFICATION_CATEGORIES,
   QUALIFICATION_DEFINITIONS,
   type QualificationDefinition,
@@ -16,10 +17,12 @@ export function useQualificationOptions(trades: string[] = []): PickerOption[] {
   const otherDefinitions = QUALIFICATION_DEFINITIONS.filter((definition) => !suggestions.includes(definition));
 
   function toOption({ code, labels, summaries }: QualificationDefinition, group: string): PickerOption {
+    // Only a name from another country needs its explanation in the list.
+    const isForeign = findOriginalQualificationName(code, locale) !== undefined;
     return {
       value: code,
       label: labels[locale],
-      description: summaries[locale],
+      description: isForeign ? summaries[locale] : undefined,
       group,
       keywords: Object.values(labels),
     };

@@ -18,8 +18,6 @@ const checkPushReceiptsTask = defineTask({
 
 const sendEmailDigestTask = defineTask({
   name: 'send_email_digest',
-  // After every other task, so that a slow mail server does not hold up their jobs.
-  priority: 20,
   payloadSchema: z.object({ userId: idSchema }),
   run: (dependencies, { userId }) => sendEmailDigest(dependencies, userId),
 });
@@ -36,7 +34,9 @@ const enqueueEmailDigestsTask = defineTask({
       .where(isDigestDue(clock.getNow()))
       .execute();
     for (const { userId } of recipients) {
-      await enqueueJob(database, sendEmailDigestTask, { userId }, { jobKey: `email_digest:${userId}` });
+      // With one named queue, a mail server that hangs occupies one worker slot.
+      const options = { jobKey: `email_digest:${userId}`, queueName: 'email_digests' };
+      await enqueueJob(database, sendEmailDigestTask, { userId }, options);
     }
   },
 });

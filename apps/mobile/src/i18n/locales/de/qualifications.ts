@@ -24,7 +24,6 @@ export const qualifications = {
     scopeText: 'Geltungsbereich',
     scopeHint: 'Wie im Nachweis, zum Beispiel 141 T BW FM5 H-L045.',
     document: 'Dokument',
-    documentHint: 'Fügen Sie im Profil unter „Dokumente“ ein Foto hinzu, um es hier zu verknüpfen.',
     required: 'Erforderliche Nachweise',
     otherLanguage: 'Andere Sprache',
     level: 'Niveau: {{language}}',

@@ -24,7 +24,6 @@ export const qualifications = {
     scopeText: 'Scope',
     scopeHint: 'As printed on it, for example 141 T BW FM5 H-L045.',
     document: 'Document',
-    documentHint: 'Add a photo of it under Documents in your profile, and you can link it here.',
     required: 'Required qualifications',
     otherLanguage: 'Other language',
     level: 'Level: {{language}}',

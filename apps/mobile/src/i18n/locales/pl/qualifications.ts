@@ -28,7 +28,6 @@ export const qualifications = {
     scopeText: 'Zakres',
     scopeHint: 'Tak jak w dokumencie, na przykład 141 T BW FM5 H-L045.',
     document: 'Dokument',
-    documentHint: 'Dodaj zdjęcie w sekcji Dokumenty w profilu, a potem dołącz je tutaj.',
     required: 'Wymagane uprawnienia',
     otherLanguage: 'Inny język',
     level: 'Poziom: {{language}}',
