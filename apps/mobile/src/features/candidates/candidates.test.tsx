@@ -120,7 +120,7 @@ describe('saved candidates', () => {
   it('removes a candidate by swipe', async () => {
     const { company, services } = await openSavedCandidates();
 
-    await fireEvent(await screen.findByText('Marek Sowa'), 'swipeableOpen');
+    await fireEvent(await screen.findByTestId('saved-candidate-swipeable'), 'swipeableOpen');
     await screen.findByText('Removed Marek Sowa');
     await waitForMutations(services);
 

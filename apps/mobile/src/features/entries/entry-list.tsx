@@ -19,6 +19,7 @@ interface EntryRowProps<Entry> {
 
 function ExperienceRow({ entry, onPress }: EntryRowProps<ExperienceEntry>): ReactNode {
   const locale = useLocale();
+  const tradeLabel = entry.trade && getTradeLabel(entry.trade, locale);
   return (
     <>
       <ListRow
@@ -29,7 +30,7 @@ function ExperienceRow({ entry, onPress }: EntryRowProps<ExperienceEntry>): Reac
       />
       <RowDetails>
         <Column gap={4} align="flex-start">
-          {entry.trade && <Badge label={getTradeLabel(entry.trade, locale)} />}
+          {tradeLabel && tradeLabel !== entry.role && <Badge label={tradeLabel} />}
           {entry.description !== '' && (
             <Text selectable variant="detail">
               {entry.description}

@@ -12,8 +12,8 @@ interface SaveCandidateButtonProps {
 
 export function SaveCandidateButton({ candidate, isOutlined }: SaveCandidateButtonProps): ReactNode {
   const { t } = useTranslation();
-  const saveCandidate = useSaveCandidateMutation();
-  const { id, displayName, isSaved } = candidate;
+  const saveCandidate = useSaveCandidateMutation(candidate.id);
+  const { displayName, isSaved } = candidate;
   return (
     <IconButton
       icon={Bookmark}
@@ -22,7 +22,7 @@ export function SaveCandidateButton({ candidate, isOutlined }: SaveCandidateButt
       isSelected={isSaved}
       isOutlined={isOutlined}
       requiresConnection
-      onPress={() => saveCandidate.mutate({ id, isSaved: !isSaved })}
+      onPress={() => saveCandidate.mutate(!isSaved)}
     />
   );
 }

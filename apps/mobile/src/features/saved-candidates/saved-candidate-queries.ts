@@ -10,15 +10,16 @@ import { getCandidateQueryKey } from '../candidates/candidate-queries.ts';
 const SAVED_LIST_PATH = '/saved-candidates';
 const SAVED_LIST_FILTER = { queryKey: ['candidates', 'list', SAVED_LIST_PATH] };
 
-type SavedState = Pick<Candidate, 'id' | 'isSaved'>;
-
 export function useSavedCandidatesQuery(): PagedQuery<CandidateListItem> {
   return usePagedQuery('candidates', SAVED_LIST_PATH);
 }
 
-function cacheSavedState(queryClient: QueryClient, { id, isSaved }: SavedState): void {
-  updateListItem(queryClient, 'candidates', id, { isSaved });
-  queryClient.setQueryData<Candidate>(getCandidateQueryKey(id), (candidate) => candidate && { ...candidate, isSaved });
+function cacheSavedState(queryClient: QueryClient, candidateId: string, isSaved: boolean): void {
+  updateListItem(queryClient, 'candidates', candidateId, { isSaved });
+  queryClient.setQueryData<Candidate>(
+    getCandidateQueryKey(candidateId),
+    (candidate) => candidate && { ...candidate, isSaved },
+  );
 }
 
 /** A list that holds the candidate is already current, and a refresh would drop or move the row that offers Undo. */
@@ -30,20 +31,26 @@ function invalidateSavedList(queryClient: QueryClient, candidateId: string): voi
   void queryClient.invalidateQueries({ ...SAVED_LIST_FILTER, refetchType: isListed ? 'none' : 'active' });
 }
 
-/** Shows the new state at once, and restores the previous one if the request fails. */
-export function useSaveCandidateMutation(): UseMutationResult<undefined, Error, SavedState> {
+/** The mutation's input is the new value of `isSaved`. It shows at once, and is rolled back if the request fails. */
+export function useSaveCandidateMutation(candidateId: string): UseMutationResult<undefined, Error, boolean> {
   const { api, queryClient } = useServices();
   const showError = useShowError();
+  const path = `${SAVED_LIST_PATH}/${candidateId}`;
   return useMutation({
-    // Mutations of one scope run in order, so a quick Undo cannot overtake its removal.
-    scope: { id: SAVED_LIST_PATH },
-    mutationFn: ({ id, isSaved }) =>
-      isSaved ? api.put(`${SAVED_LIST_PATH}/${id}`) : api.delete(`${SAVED_LIST_PATH}/${id}`),
-    onMutate: (savedState) => cacheSavedState(queryClient, savedState),
-    onError: (error, { id, isSaved }) => {
-      cacheSavedState(queryClient, { id, isSaved: !isSaved });
-      showError(error);
+    mutationKey: [path],
+    // Requests in one scope run in order, so a quick Undo cannot overtake its removal.
+    scope: { id: path },
+    mutationFn: (isSaved) => (isSaved ? api.put(path) : api.delete(path)),
+    onMutate: (isSaved) => cacheSavedState(queryClient, candidateId, isSaved),
+    onError: (error) => showError(error),
+    onSettled: async (_result, error, isSaved) => {
+      // The response to a list request that started earlier can predate the change.
+      await queryClient.cancelQueries(SAVED_LIST_FILTER);
+      const isLastMutation = queryClient.isMutating({ mutationKey: [path] }) === 1;
+      if (isLastMutation) {
+        cacheSavedState(queryClient, candidateId, error ? !isSaved : isSaved);
+        invalidateSavedList(queryClient, candidateId);
+      }
     },
-    onSettled: (_result, _error, { id }) => invalidateSavedList(queryClient, id),
   });
 }

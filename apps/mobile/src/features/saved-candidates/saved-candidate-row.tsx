@@ -29,8 +29,8 @@ function RemovalBackground(): ReactNode {
 export function SavedCandidateRow({ candidate }: { candidate: CandidateListItem }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const saveCandidate = useSaveCandidateMutation();
-  const { id, displayName, isSaved } = candidate;
+  const saveCandidate = useSaveCandidateMutation(candidate.id);
+  const { displayName, isSaved } = candidate;
 
   if (!isSaved) {
     return (
@@ -43,7 +43,7 @@ export function SavedCandidateRow({ candidate }: { candidate: CandidateListItem 
             variant="link"
             label={t('candidates.saved.undo')}
             requiresConnection
-            onPress={() => saveCandidate.mutate({ id, isSaved: true })}
+            onPress={() => saveCandidate.mutate(true)}
           />
         </Row>
       </ListCard>
@@ -51,10 +51,11 @@ export function SavedCandidateRow({ candidate }: { candidate: CandidateListItem 
   }
   return (
     <ReanimatedSwipeable
+      testID="saved-candidate-swipeable"
       enabled={!isOffline}
       rightThreshold={MIN_SWIPE_DISTANCE}
       renderRightActions={() => <RemovalBackground />}
-      onSwipeableOpen={() => saveCandidate.mutate({ id, isSaved: false })}
+      onSwipeableOpen={() => saveCandidate.mutate(false)}
     >
       <CandidateCard candidate={candidate} />
     </ReanimatedSwipeable>

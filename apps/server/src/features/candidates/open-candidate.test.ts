@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
 import { createCompany } from '../../../test/factories/company-factories.ts';
 import { createEntry } from '../../../test/factories/entry-factories.ts';
+import { createDocument } from '../../../test/factories/file-factories.ts';
 import { getSuccessBody } from '../../../test/factories/get-success-body.ts';
 import { createCandidate } from '../../../test/factories/profile-factories.ts';
+import { addQualification } from '../../../test/factories/qualification-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();
@@ -25,6 +27,20 @@ it('returns the entries', async () => {
 
   expect(await openAsNewCompany(candidate)).toMatchObject({ experienceEntries, educationEntries });
 });
+
+it.each([
+  [false, expect.any(String)],
+  [true, null],
+])(
+  'returns a qualification’s documentId unless requiresApplication hides it: %s',
+  async (requiresApplication, expectedDocumentId) => {
+    const candidate = await createCandidate(server);
+    const document = await createDocument(candidate, { requiresApplication });
+    await addQualification(candidate, 'udt_forklift', { documentId: document.id });
+
+    expect((await openAsNewCompany(candidate)).qualifications).toMatchObject([{ documentId: expectedDocumentId }]);
+  },
+);
 
 it.each([
   ['no entries', [], 0],

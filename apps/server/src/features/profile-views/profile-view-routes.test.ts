@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createCompany } from '../../../test/factories/company-factories.ts';
+import { createDocument, createLink } from '../../../test/factories/file-factories.ts';
 import { createCandidate, createProfileView, createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -9,12 +10,33 @@ async function listViews(tradesperson) {
   return (await tradesperson.client.get('/me/profile-views')).body.items;
 }
 
+async function createDocumentView() {
+  const candidate = await createCandidate(server);
+  const document = await createDocument(candidate);
+  await createLink(await createCompany(server), `/documents/${document.id}`);
+  return { candidate, document };
+}
+
 it('lists the company that opened the profile', async () => {
   const { company, candidate } = await createProfileView(server);
 
   expect(await listViews(candidate)).toMatchObject([
     { company: { id: company.id, name: 'Odra Stal' }, resource: 'profile', documentId: null },
   ]);
+});
+
+it('names a viewed document', async () => {
+  const { candidate, document } = await createDocumentView();
+
+  expect(await listViews(candidate)).toMatchObject([{ documentId: document.id, documentTitle: document.title }]);
+});
+
+it('keeps the view of a deleted document, without its title', async () => {
+  const { candidate, document } = await createDocumentView();
+
+  await candidate.client.delete(`/documents/${document.id}`);
+
+  expect(await listViews(candidate)).toMatchObject([{ resource: 'document', documentTitle: null }]);
 });
 
 it('omits the views of other profiles', async () => {

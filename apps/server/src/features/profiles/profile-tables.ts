@@ -30,8 +30,8 @@ export interface ProfileTables {
   /** What candidate search filters by, copied by `indexCandidates` from each complete and visible profile. */
   candidateListings: {
     userId: string;
-    /** A profile has one row for each of its trades, and one for `ANY_TRADE`. */
-    trade: string;
+    /** A profile has one row for each value of `getListingTerm` that can find it. */
+    term: string;
     createdAt: Timestamp;
     region: string;
     cityKey: string;

@@ -25,7 +25,7 @@ export const candidates = {
   dailyLimit: {
     title: 'Heute keine weiteren Profile',
     explanation:
-      'Das Tageslimit schützt die Daten der Fachkräfte. Bewerbungen zählen nicht mit, und verifizierte Firmen haben ein höheres Limit.',
+      'Das Tageslimit schützt die Daten der Fachkräfte. Bewerbungen zählen nicht mit, und geprüfte Firmen haben ein höheres Limit.',
   },
   saved: {
     save: '{{name}} merken',

@@ -74,8 +74,8 @@ export const profiles = {
       description: 'Nur Firmen, bei denen Sie sich bewerben, sehen Sie.',
     },
     verified_companies: {
-      label: 'Verifizierte Firmen',
-      status: 'Für verifizierte Firmen sichtbar',
+      label: 'Geprüfte Firmen',
+      status: 'Für geprüfte Firmen sichtbar',
       description: 'Fach hat ihre Identität bestätigt.',
     },
     all_companies: {
