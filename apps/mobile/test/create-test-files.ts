@@ -5,6 +5,7 @@ import { createUploadBody } from '@fach/server/test/factories/file-factories';
 /** The file ports of one simulated phone. Files are in memory, and transfers go through `fetch`. */
 export function createTestFiles(fetch) {
   const contentsByUri = new Map();
+  const pickFile = jest.fn(() => Promise.resolve('cancelled'));
 
   function writeFile(fileName, content) {
     const uri = `file:///cache/${randomUUID()}/${fileName}`;
@@ -15,13 +16,13 @@ export function createTestFiles(fetch) {
   return {
     readFile: (uri) => contentsByUri.get(uri),
 
-    /** Returns a value for `filePicker.pickFile` to resolve to. */
-    createPickedFile({ content = createSamplePdf(), name = 'TIG certificate.pdf', mimeType = 'application/pdf' } = {}) {
-      return { uri: writeFile(name, content), sizeBytes: content.length, name, mimeType };
+    /** Makes the next pick return this file. */
+    queuePickedFile({ name, content, mimeType = 'application/pdf' }) {
+      pickFile.mockResolvedValueOnce({ uri: writeFile('picked', content), sizeBytes: content.length, name, mimeType });
     },
 
     filePicker: {
-      pickFile: jest.fn(() => Promise.resolve('cancelled')),
+      pickFile,
       takePendingPhoto: jest.fn(() => Promise.resolve(null)),
     },
     compressPhoto: jest.fn((photo) => Promise.resolve(photo)),

@@ -21,6 +21,8 @@ async function createBucket(endpoint) {
   await vi.waitFor(() => client.createBucket({ Bucket: BUCKET }), waitOptions);
   // The volume server registers later than the S3 gateway starts.
   await vi.waitFor(() => client.putObject({ Bucket: BUCKET, Key: 'ready', Body: 'ready' }), waitOptions);
+  // On a new SeaweedFS 4.18 server the second write blocks for about 13 seconds, longer than the store's timeout.
+  await client.putObject({ Bucket: BUCKET, Key: 'ready', Body: 'ready' });
   await client.deleteObject({ Bucket: BUCKET, Key: 'ready' });
   client.destroy();
 }

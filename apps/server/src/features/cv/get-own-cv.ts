@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { type CvContent, cvContentSchema, type OwnCv } from '@fach/domain/cv/cv-schemas';
+import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
 import type { QueryContext } from '../../dependencies.ts';
 import { listOwnDocuments } from '../documents/document-queries.ts';
 import { listEntries } from '../entries/entry-queries.ts';
@@ -19,6 +20,7 @@ async function getCvContent(context: QueryContext, userId: string): Promise<CvCo
   // Parsing removes the fields that a CV does not show and fixes the order of keys, so equal content has one hash.
   return cvContentSchema.parse({
     ...profile,
+    phone: profile.phone && parsePhoneNumberWithError(profile.phone).formatInternational(),
     email: user?.email ?? null,
     experienceEntries,
     educationEntries,

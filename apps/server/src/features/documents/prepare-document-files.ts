@@ -3,8 +3,8 @@ import { convertImage } from '../files/convert-image.ts';
 import { inspectUpload } from '../files/inspect-upload.ts';
 import { createFileFromBuffer, createFileFromPath, type NewFile } from '../files/new-file.ts';
 
-/** 350 dpi on an A4 page. */
-const MAX_IMAGE_SIDE_PIXELS = 4096;
+/** 300 dpi on an A4 page. */
+const MAX_IMAGE_SIDE_PIXELS = 3508;
 const THUMBNAIL_SIDE_PIXELS = 128;
 const JPEG_QUALITY = 85;
 

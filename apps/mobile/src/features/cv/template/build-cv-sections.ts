@@ -11,7 +11,7 @@ import { DateTime } from 'luxon';
 import { CV_TEXTS } from './cv-texts.ts';
 
 export interface CvEntry {
-  /** The left column: a period, an expiry date or a language. */
+  /** The left column: a period, an expiry date or a language. Without it, the entry has the full width. */
   label?: string;
   title?: string;
   /** One line under the title. Empty values are left out. */
@@ -24,8 +24,8 @@ export interface CvSection {
   entries: CvEntry[];
 }
 
-function formatExpiry(validUntil: string | null, locale: Locale): string | undefined {
-  if (!validUntil) return undefined;
+function formatExpiry(validUntil: string | null, locale: Locale): string {
+  if (!validUntil) return '';
   const date = DateTime.fromISO(validUntil, { locale: LANGUAGE_TAGS[locale] });
   return `${CV_TEXTS[locale].validUntil} ${date.toLocaleString({ day: '2-digit', month: '2-digit', year: 'numeric' })}`;
 }

@@ -14,7 +14,7 @@ function renderEntry({ label, title, details = [], text }: CvEntry): Markup {
   const detailLine = details.filter(Boolean).join(' · ');
   return html`
     <div class="${title ? 'entry titled' : 'entry'}">
-      <p class="label">${label}</p>
+      ${label !== undefined && html`<p class="label">${label}</p>`}
       <div>
         ${title && html`<h3>${title}</h3>`} ${detailLine && html`<p class="details">${detailLine}</p>`}
         ${text && html`<p class="text">${text}</p>`}
