@@ -19,6 +19,11 @@ interface LocationValues {
   localityId?: number | null;
 }
 
+/** "Schwedt (Oder)" is also named "Schwedt". */
+function isNamed(locality: Locality, name: string): boolean {
+  return locality.name === name || locality.name.startsWith(`${name} `);
+}
+
 /** Sets the form's `city`, `region` and `localityId`. For a city that is not listed, it asks for the nearest locality. */
 export function LocalityField<Values extends LocationValues>({
   control,
@@ -40,7 +45,7 @@ export function LocalityField<Values extends LocationValues>({
   const [sheetStep, setSheetStep] = useState<'city' | 'nearest' | null>(null);
 
   const cityName = city.value ?? '';
-  const isUnlisted = cityName !== '' && (locality ? locality.name !== cityName : !localityId.value);
+  const isUnlisted = cityName !== '' && (locality ? !isNamed(locality, cityName) : !localityId.value);
   const localityError = (localityState.error ?? regionState.error)?.message;
   const nearestHint = t('localities.nearestHint', { name: cityName });
 

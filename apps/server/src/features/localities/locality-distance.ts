@@ -1,18 +1,29 @@
+import type { Coordinates } from '@fach/domain/localities/locality-schemas';
 import type { RadiusFilter } from '@fach/domain/localities/radius-filter';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 const EARTH_RADIUS_KM = sql.lit(6371);
 /** Less than the length of one degree anywhere south of 56° N, so a bounding box contains its whole circle. */
-const MIN_KM_PER_DEGREE = { latitude: sql.lit(111), longitude: sql.lit(62) };
+const MIN_KM_PER_DEGREE = { latitude: 111, longitude: 62 };
 
 type LocalityId = Expression<number | null> | number | null;
 
-/** The haversine distance between the rows `origin` and `destination`, which have `latitude` and `longitude`. */
-export const DISTANCE_KM = sql<number>`(2 * ${EARTH_RADIUS_KM} * asin(least(1, sqrt(
-  sin(radians(destination.latitude - origin.latitude) / 2) ^ 2
-  + cos(radians(origin.latitude)) * cos(radians(destination.latitude))
-    * sin(radians(destination.longitude - origin.longitude) / 2) ^ 2
-))))`;
+type SqlCoordinates = Record<keyof Coordinates, Expression<number> | number>;
+
+/** The haversine formula. */
+function calculateDistanceKm(origin: SqlCoordinates, destination: SqlCoordinates): RawBuilder<number> {
+  return sql`(2 * ${EARTH_RADIUS_KM} * asin(sqrt(
+    sin(radians(${destination.latitude} - ${origin.latitude}) / 2) ^ 2
+    + cos(radians(${origin.latitude})) * cos(radians(${destination.latitude}))
+      * sin(radians(${destination.longitude} - ${origin.longitude}) / 2) ^ 2
+  )))`;
+}
+
+/** The distance between the rows `origin` and `destination` of the enclosing query. */
+export const DISTANCE_KM = calculateDistanceKm(
+  { latitude: sql`origin.latitude`, longitude: sql`origin.longitude` },
+  { latitude: sql`destination.latitude`, longitude: sql`destination.longitude` },
+);
 
 /** Selects the distance in whole kilometres, or null if either id is null. */
 export function selectDistanceKm(localityId: LocalityId, originLocalityId: LocalityId): RawBuilder<number | null> {
@@ -25,13 +36,13 @@ export function selectDistanceKm(localityId: LocalityId, originLocalityId: Local
 
 /** A subquery, without parentheses, that selects the ids of the localities in `circle`. */
 export function selectLocalitiesWithinRadius(circle: Required<RadiusFilter>): RawBuilder<number> {
-  const radiusKm = sql`${circle.radiusKm}::double precision`;
-  const latitudeDelta = sql`${radiusKm} / ${MIN_KM_PER_DEGREE.latitude}`;
-  const longitudeDelta = sql`${radiusKm} / ${MIN_KM_PER_DEGREE.longitude}`;
+  const { localityId, radiusKm } = circle;
+  const latitudeDelta = radiusKm / MIN_KM_PER_DEGREE.latitude;
+  const longitudeDelta = radiusKm / MIN_KM_PER_DEGREE.longitude;
   return sql`
     select destination.id
     from localities as origin, localities as destination
-    where origin.id = ${circle.localityId}
+    where origin.id = ${localityId}
       and destination.latitude between origin.latitude - ${latitudeDelta} and origin.latitude + ${latitudeDelta}
       and destination.longitude between origin.longitude - ${longitudeDelta} and origin.longitude + ${longitudeDelta}
       and ${DISTANCE_KM} <= ${radiusKm}
@@ -44,4 +55,17 @@ export function isWithinRadius(
   circle: Required<RadiusFilter>,
 ): RawBuilder<boolean> {
   return sql`${localityId} = any(array(${selectLocalitiesWithinRadius(circle)}))`;
+}
+
+/** `position` is a `point(longitude, latitude)`. A GiST index on it can serve the condition. */
+export function isPositionWithinRadius(
+  position: Expression<unknown>,
+  origin: Coordinates,
+  radiusKm: number,
+): RawBuilder<boolean> {
+  const center = sql`point(${origin.longitude}, ${origin.latitude})`;
+  const delta = sql`point(${radiusKm / MIN_KM_PER_DEGREE.longitude}, ${radiusKm / MIN_KM_PER_DEGREE.latitude})`;
+  const distanceKm = calculateDistanceKm(origin, { longitude: sql`${position}[0]`, latitude: sql`${position}[1]` });
+  // The subquery computes the bounding box once per statement.
+  return sql`(${position} <@ (select box(${center} - ${delta}, ${center} + ${delta})) and ${distanceKm} <= ${radiusKm})`;
 }

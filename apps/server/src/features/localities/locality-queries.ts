@@ -57,11 +57,15 @@ export function getLocality(database: Database, localityId: number): Promise<Loc
     .executeTakeFirstOrThrow(() => createNotFoundError('locality', String(localityId)));
 }
 
-/** Throws the field error `unknown_locality` at `fieldPath` unless the locality exists. */
-export async function requireLocality(database: Database, localityId: number, fieldPath = 'localityId'): Promise<void> {
-  await database
+/** Returns the locality's coordinates, or throws the field error `unknown_locality` at `fieldPath`. */
+export function requireLocality(
+  database: Database,
+  localityId: number,
+  fieldPath = 'localityId',
+): Promise<Coordinates> {
+  return database
     .selectFrom('localities')
-    .select('id')
+    .select(['latitude', 'longitude'])
     .where('id', '=', localityId)
     .executeTakeFirstOrThrow(() => createFieldError(fieldPath, 'unknown_locality'));
 }

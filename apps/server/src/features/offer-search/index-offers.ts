@@ -20,18 +20,21 @@ function selectOffersForUpdate(
     .forNoKeyUpdate('offers');
 }
 
-async function updateSearchVectors(transaction: Database, offers: (IndexedOffer & { id: string })[]): Promise<void> {
+async function updateSearchColumns(transaction: Database, offers: (IndexedOffer & { id: string })[]): Promise<void> {
   for (const offer of offers) {
-    await sql`update offers set search_vector = ${buildSearchVector(offer)} where id = ${offer.id}`.execute(
-      transaction,
-    );
+    await sql`
+      update offers set
+        search_vector = ${buildSearchVector(offer)},
+        locality_position = (select point(longitude, latitude) from localities where id = offers.locality_id)
+      where id = ${offer.id}
+    `.execute(transaction);
   }
 }
 
 /** Call it in the transaction that inserts or edits the offer. */
 export async function indexOffer(transaction: Database, offerId: string): Promise<void> {
   const offers = await selectOffersForUpdate(transaction).where('offers.id', '=', offerId).execute();
-  await updateSearchVectors(transaction, offers);
+  await updateSearchColumns(transaction, offers);
 }
 
 /** Call it in the transaction that renames the company. It indexes one batch, and leaves any others to the worker. */
@@ -45,7 +48,7 @@ export async function indexCompanyOffers(
     query = query.where('offers.id', '>', afterOfferId);
   }
   const offers = await query.orderBy('offers.id').limit(BATCH_SIZE).execute();
-  await updateSearchVectors(transaction, offers);
+  await updateSearchColumns(transaction, offers);
 
   const lastOfferOfFullBatch = offers[BATCH_SIZE - 1];
   if (lastOfferOfFullBatch) {

@@ -1,22 +1,21 @@
-import type { RadiusFilter } from '@fach/domain/localities/radius-filter';
 import type { OfferFilters, OfferSearchQuery } from '@fach/domain/offer-search/offer-filters';
 import { normalizeSearchText } from '@fach/domain/text/normalize-search-text';
 import { type Expression, expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import { decodeCursor } from '../../http/pagination.ts';
-import { isWithinRadius, selectLocalitiesWithinRadius } from '../localities/locality-distance.ts';
+import { isPositionWithinRadius } from '../localities/locality-distance.ts';
+import { requireLocality } from '../localities/locality-queries.ts';
 import { buildSearchQuery } from './search-vectors.ts';
 
 export const MAX_SCANNED_OFFER_COUNT = 2000;
 
-type Circle = Required<RadiusFilter>;
 /** The open offers that one B-tree index finds. */
 type IndexRange = SelectQueryBuilder<Tables, 'offers', object>;
 
-// The predicates of the partial indexes. A prepared statement uses such an index only if it repeats the predicate.
+// The two equivalent predicates of the partial indexes. A prepared statement must repeat one to use its index.
 const IS_OPEN = sql<boolean>`status = 'open'`;
-const IS_IN_LOCALITY_INDEX = sql<boolean>`closed_at is null`;
+const IS_NOT_CLOSED = sql<boolean>`closed_at is null`;
 
 /** The planner cannot see a subquery's value, so it chooses the same plan for every value. */
 function hideFromPlanner<Value>(value: Expression<Value>): Expression<Value> {
@@ -25,19 +24,7 @@ function hideFromPlanner<Value>(value: Expression<Value>): Expression<Value> {
 
 const SCAN_LIMIT = hideFromPlanner(sql.lit(MAX_SCANNED_OFFER_COUNT));
 
-/** A hash lookup per row. Without `is true` the subquery would become a join, which loses the order of the rows. */
-function toRowCondition(circle: Circle): Expression<SqlBool> {
-  return sql`(locality_id in (${selectLocalitiesWithinRadius(circle)})) is true`;
-}
-
-function toIndexCondition(circle: Circle): Expression<SqlBool> {
-  return sql`${IS_IN_LOCALITY_INDEX} and ${isWithinRadius(sql.ref('localityId'), circle)}`;
-}
-
-function matchesFilters(
-  filters: OfferFilters,
-  toCondition: (circle: Circle) => Expression<SqlBool>,
-): Expression<SqlBool> {
+export async function buildMatchCondition(database: Database, filters: OfferFilters): Promise<Expression<SqlBool>> {
   const { localityId, radiusKm, minHourlyPay } = filters;
   const searchQuery = buildSearchQuery(filters);
   const conditions = [];
@@ -48,7 +35,8 @@ function matchesFilters(
     conditions.push(sql<boolean>`max_hourly_pay >= ${minHourlyPay}`);
   }
   if (localityId !== undefined && radiusKm !== undefined) {
-    conditions.push(toCondition({ localityId, radiusKm }));
+    const origin = await requireLocality(database, localityId);
+    conditions.push(isPositionWithinRadius(sql`locality_position`, origin, radiusKm));
   }
   return expressionBuilder().and(conditions);
 }
@@ -72,13 +60,13 @@ export async function exceedsScanLimit(range: IndexRange): Promise<boolean> {
 }
 
 /** Selects the matches among the first MAX_SCANNED_OFFER_COUNT offers of `range`. */
-export function selectMatchesInRange(range: IndexRange, filters: OfferFilters): Expression<object> {
+export function selectMatchesInRange(range: IndexRange, isMatch: Expression<SqlBool>): Expression<object> {
   const scannedOffers = range.selectAll().limit(SCAN_LIMIT);
-  return sql`(select * from ${scannedOffers} as offers where ${matchesFilters(filters, toRowCondition)})`;
+  return sql`(select * from ${scannedOffers} as offers where ${isMatch})`;
 }
 
-/** Selects every match through the GIN and locality indexes, which is quick only if matches are rare. */
-export function selectAllMatches(filters: OfferFilters): Expression<object> {
+/** Selects every match through the GIN and GiST indexes, which is quick only if matches are rare. */
+export function selectAllMatches(isMatch: Expression<SqlBool>): Expression<object> {
   // `offset 0` keeps the page's order and limit out of this subquery, so that it is planned as a bitmap scan.
-  return sql`(select * from offers where ${IS_OPEN} and ${matchesFilters(filters, toIndexCondition)} offset 0)`;
+  return sql`(select * from offers where ${IS_OPEN} and ${IS_NOT_CLOSED} and ${isMatch} offset 0)`;
 }

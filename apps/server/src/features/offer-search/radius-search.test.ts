@@ -65,7 +65,12 @@ it('returns the offers and distances of a brute-force calculation', async () => 
   const offers = await copyOffer(
     server,
     closedOffer,
-    offerLocalities.map(({ id }) => ({ localityId: id, status: 'open', closedAt: null })),
+    offerLocalities.map(({ id, latitude, longitude }) => ({
+      localityId: id,
+      localityPosition: `(${longitude},${latitude})`,
+      status: 'open',
+      closedAt: null,
+    })),
   );
   const locality = fc.nat(localities.length - 1).map((index) => localities[index]);
 

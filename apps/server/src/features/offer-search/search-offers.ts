@@ -6,10 +6,15 @@ import type { QueryContext } from '../../dependencies.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { Viewer } from '../accounts/viewer.ts';
 import { selectDistanceKm } from '../localities/locality-distance.ts';
-import { requireLocality } from '../localities/locality-queries.ts';
 import { addRequirementMatches } from '../offers/add-requirement-matches.ts';
 import { selectOfferSummaries } from '../offers/offer-queries.ts';
-import { exceedsScanLimit, selectAllMatches, selectMatchesInRange, selectIndexRange } from './match-queries.ts';
+import {
+  buildMatchCondition,
+  exceedsScanLimit,
+  selectAllMatches,
+  selectMatchesInRange,
+  selectIndexRange,
+} from './match-queries.ts';
 
 type SummaryPage = Page<InferResult<ReturnType<typeof selectOfferSummaries>>[number]>;
 
@@ -39,10 +44,11 @@ async function fetchMatchingOffers(
     });
   }
 
+  const isMatch = await buildMatchCondition(database, query);
   const range = selectIndexRange(database, query);
-  const page = await fetchSummaries(selectMatchesInRange(range, query));
+  const page = await fetchSummaries(selectMatchesInRange(range, isMatch));
   const isPageComplete = page.nextCursor !== null || !(await exceedsScanLimit(range));
-  return isPageComplete ? page : fetchSummaries(selectAllMatches(query));
+  return isPageComplete ? page : fetchSummaries(selectAllMatches(isMatch));
 }
 
 export async function searchOffers(
@@ -50,8 +56,5 @@ export async function searchOffers(
   viewer: Viewer | null,
   query: OfferSearchQuery,
 ): Promise<Page<OfferSummary>> {
-  if (query.localityId !== undefined) {
-    await requireLocality(context.database, query.localityId);
-  }
   return addRequirementMatches(context, viewer, await fetchMatchingOffers(context, viewer, query));
 }
