@@ -19,7 +19,10 @@ it('reports an unexpected error of a mutation', async () => {
   expect(await listReportsOfFailedMutation(error)).toMatchObject([{ error }]);
 });
 
-it.each([NOT_FOUND_ERROR, new NetworkError('timeout')])('does not report the failed request %s', async (error) => {
+it.each([
+  ['an error response', NOT_FOUND_ERROR],
+  ['a timeout', new NetworkError('timeout')],
+])('does not report %s', async (_description, error) => {
   expect(await listReportsOfFailedMutation(error)).toEqual([]);
 });
 

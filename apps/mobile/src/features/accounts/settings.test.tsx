@@ -17,7 +17,7 @@ async function openSettings(createAccount = createTradesperson) {
 }
 
 function findConsentSwitch() {
-  return screen.findByLabelText('Share usage statistics');
+  return screen.findByRole('switch', { name: 'Share usage statistics' });
 }
 
 function waitForStoredUser(user, expectedFields) {
@@ -66,7 +66,7 @@ it('turns the consent switch back when the request fails', async () => {
   await fireEvent(await findConsentSwitch(), 'valueChange', true);
 
   expect(await screen.findByText(/No connection to the server/)).toBeOnTheScreen();
-  await waitFor(async () => expect(await findConsentSwitch()).toHaveProp('value', false));
+  await waitFor(async () => expect(await findConsentSwitch()).not.toBeChecked());
 });
 
 it('shares the export as a ZIP archive', async () => {

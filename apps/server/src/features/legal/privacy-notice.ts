@@ -100,7 +100,7 @@ export const PRIVACY_NOTICE: Record<Locale, LegalDocument> = {
         heading: 'Was wir speichern und wozu',
         paragraphs: [
           'Um den Dienst zu erbringen (Art. 6 Abs. 1 lit. b DSGVO): E-Mail-Adresse, Rolle, Sprache und Einstellungen; Profil, Qualifikationen, Dokumente und Lebensläufe oder Firmenprofil, Logo und Angebote; Bewerbungen, Einladungen, Nachrichten, Notizen, Merklisten, Suchaufträge und Mitteilungen; außerdem das Push-Token Ihres Telefons, wenn Sie Mitteilungen erlauben. Für ein Konto genügt eine E-Mail-Adresse. Aus Fotos entfernen wir Metadaten wie die GPS-Position; ein PDF speichern wir unverändert.',
-          'Für den sicheren und fehlerfreien Betrieb, unser berechtigtes Interesse (Art. 6 Abs. 1 lit. f): Ihre IP-Adresse, wenn Sie einen Code anfordern oder etwas melden; Blockierungen; Anträge auf Verifizierung; welche Firma welches Profil oder Dokument geöffnet hat; und Fehlerberichte mit Ihrer Konto-ID und technischen Angaben zu Ihrem Telefon.',
+          'Für den sicheren und fehlerfreien Betrieb, unser berechtigtes Interesse (Art. 6 Abs. 1 lit. f): Ihre IP-Adresse, wenn Sie einen Code anfordern oder etwas melden; Blockierungen; Anträge auf Firmenprüfung; welche Firma welches Profil oder Dokument geöffnet hat; und Fehlerberichte mit Ihrer Konto-ID und technischen Angaben zu Ihrem Telefon.',
           'Um Meldungen zu bearbeiten, wie es das Gesetz verlangt (Art. 6 Abs. 1 lit. c): die Meldung, eine Kopie des gemeldeten Texts, die Entscheidung sowie Name und E-Mail-Adresse, wenn eine Person ohne Konto sie angibt.',
           'Nur wenn Sie in den Einstellungen die Nutzungsstatistik einschalten (Art. 6 Abs. 1 lit. a): dass Sie ein Angebot veröffentlicht, sich beworben oder den Status einer Bewerbung geändert haben, mit Ihrer Konto-ID. Sie können das jederzeit ausschalten.',
           'Wenn Sie Ihren Standort verwenden, sendet die App eine ungefähre Position, um den nächsten Ort zu finden. Die Position speichern wir nicht. Wir zeigen keine Werbung, verkaufen keine Daten und treffen keine automatisierten Entscheidungen über Sie.',
@@ -109,7 +109,7 @@ export const PRIVACY_NOTICE: Record<Locale, LegalDocument> = {
       {
         heading: 'Wer die Daten sieht',
         paragraphs: [
-          'Das Profil einer Fachkraft ist verborgen, bis sie es für verifizierte oder für alle Firmen sichtbar macht. Diese Firmen sehen dann Profil, Telefonnummer, E-Mail-Adresse, Lebenslauf und Dokumente. Ein Dokument lässt sich auf Firmen beschränken, bei denen Sie sich beworben haben.',
+          'Das Profil einer Fachkraft ist verborgen, bis sie es für geprüfte oder für alle Firmen sichtbar macht. Diese Firmen sehen dann Profil, Telefonnummer, E-Mail-Adresse, Lebenslauf und Dokumente. Ein Dokument lässt sich auf Firmen beschränken, bei denen Sie sich beworben haben.',
           'Eine Firma, bei der Sie sich bewerben, sieht dasselbe, auch wenn Ihr Profil verborgen ist: bis Sie die Bewerbung zurückziehen oder bis 180 Tage nach der letzten Statusänderung. Wenn Sie eine Firma blockieren, endet ihr Zugriff. Für heruntergeladene Kopien ist die Firma selbst verantwortlich.',
           'Angebote und Firmenprofile sind öffentlich. Kontakt-E-Mail und Telefonnummer einer Firma sehen nur ihre Bewerber, ihre Notizen zu Bewerbern nur sie selbst. Unsere Moderation sieht, was gemeldet wird.',
         ],

@@ -124,7 +124,7 @@ export const TERMS: Record<Locale, LegalDocument> = {
         heading: 'Ihre Inhalte',
         paragraphs: [
           'Sie sind für Ihre Inhalte verantwortlich und behalten die Rechte daran. Sie erlauben uns, sie zu speichern und so anzuzeigen, wie es die Datenschutzerklärung beschreibt. Angebote sind öffentlich, auch für Suchmaschinen.',
-          'Qualifikationen sind Selbstauskünfte. Wir prüfen sie nicht, und „vergleichbar“ bedeutet nicht rechtlich gleichwertig. Das Abzeichen einer verifizierten Firma bedeutet, dass wir ihre Identität bestätigt haben; es ist keine Empfehlung.',
+          'Qualifikationen sind Selbstauskünfte. Wir prüfen sie nicht, und „vergleichbar“ bedeutet nicht rechtlich gleichwertig. Das Abzeichen einer geprüften Firma bedeutet, dass wir ihre Identität bestätigt haben; es ist keine Empfehlung.',
           'Die neuesten Angebote stehen oben, und niemand kann eine bessere Position kaufen. Ein Angebot schließt nach 60 Tagen, wenn die Firma es nicht verlängert.',
         ],
       },

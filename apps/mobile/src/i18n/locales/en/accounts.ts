@@ -6,7 +6,7 @@ export const accounts = {
   analytics: {
     title: 'Share usage statistics',
     description:
-      'Lets us count offers, applications and decisions, with your account number and without your name or texts.',
+      'Lets us count offers, applications and decisions, with your account ID and without your name or texts.',
   },
   export: {
     title: 'Download my data',
