@@ -30,9 +30,9 @@ it.each([
   expect(isResolvedBy(CALL_PROPOSAL, { ...CALL_PROPOSAL, template })).toBe(expectedResult);
 });
 
-it('does not resolve a document request with the answer for another qualification', () => {
+it('does not resolve a document request with the reply for another qualification', () => {
   const request = { template: 'request_document', parameters: { qualification: 'first_aid' } };
-  const answer = { template: 'answer_document', parameters: { qualification: 'adr', answer: 'not_held' } };
+  const reply = { template: 'reply_document', parameters: { qualification: 'adr', choice: 'not_held' } };
 
-  expect(isResolvedBy(request, answer)).toBe(false);
+  expect(isResolvedBy(request, reply)).toBe(false);
 });

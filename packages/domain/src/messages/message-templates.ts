@@ -10,7 +10,7 @@ export const callParametersSchema = z.object({ date: dateSchema, time: z.iso.tim
 export const startDateParametersSchema = z.object({ date: dateSchema });
 export const documentParametersSchema = z.object({ qualification: qualificationCodeSchema });
 
-const documentAnswerSchema = z.enum(['in_profile', 'will_add', 'not_held']);
+const documentAvailabilitySchema = z.enum(['in_profile', 'will_add', 'not_held']);
 const roomOccupancySchema = z.enum(['single', 'double', 'shared']);
 const toolsSchema = z.enum(['provided', 'own']);
 
@@ -20,8 +20,8 @@ export const templateContentSchema = z.discriminatedUnion('template', [
   z.object({ template: z.enum(['propose_start_date', 'confirm_start_date']), parameters: startDateParametersSchema }),
   z.object({ template: z.literal('request_document'), parameters: documentParametersSchema }),
   z.object({
-    template: z.literal('answer_document'),
-    parameters: documentParametersSchema.extend({ answer: documentAnswerSchema }),
+    template: z.literal('reply_document'),
+    parameters: documentParametersSchema.extend({ choice: documentAvailabilitySchema }),
   }),
   z.object({
     template: z.enum([
@@ -35,11 +35,11 @@ export const templateContentSchema = z.discriminatedUnion('template', [
     ]),
     parameters: z.object({}).default({}),
   }),
-  z.object({ template: z.enum(['answer_pay', 'answer_expected_pay']), parameters: paySchema }),
-  z.object({ template: z.literal('answer_accommodation'), parameters: z.object({ answer: accommodationSchema }) }),
-  z.object({ template: z.literal('answer_room_occupancy'), parameters: z.object({ answer: roomOccupancySchema }) }),
-  z.object({ template: z.literal('answer_transport'), parameters: z.object({ answer: transportSchema }) }),
-  z.object({ template: z.literal('answer_tools'), parameters: z.object({ answer: toolsSchema }) }),
+  z.object({ template: z.enum(['reply_pay', 'reply_expected_pay']), parameters: paySchema }),
+  z.object({ template: z.literal('reply_accommodation'), parameters: z.object({ choice: accommodationSchema }) }),
+  z.object({ template: z.literal('reply_room_occupancy'), parameters: z.object({ choice: roomOccupancySchema }) }),
+  z.object({ template: z.literal('reply_transport'), parameters: z.object({ choice: transportSchema }) }),
+  z.object({ template: z.literal('reply_tools'), parameters: z.object({ choice: toolsSchema }) }),
 ]);
 export type TemplateContent = z.infer<typeof templateContentSchema>;
 export type TemplateCode = TemplateContent['template'];
@@ -51,19 +51,19 @@ const TEMPLATE_SENDERS: Record<TemplateCode, Role | 'either'> = {
   propose_start_date: 'either',
   confirm_start_date: 'either',
   request_document: 'company',
-  answer_document: 'tradesperson',
+  reply_document: 'tradesperson',
   ask_pay: 'tradesperson',
-  answer_pay: 'company',
+  reply_pay: 'company',
   ask_expected_pay: 'company',
-  answer_expected_pay: 'tradesperson',
+  reply_expected_pay: 'tradesperson',
   ask_accommodation: 'tradesperson',
-  answer_accommodation: 'company',
+  reply_accommodation: 'company',
   ask_room_occupancy: 'tradesperson',
-  answer_room_occupancy: 'company',
+  reply_room_occupancy: 'company',
   ask_transport: 'tradesperson',
-  answer_transport: 'company',
+  reply_transport: 'company',
   ask_tools: 'tradesperson',
-  answer_tools: 'company',
+  reply_tools: 'company',
 };
 
 export function canSendTemplate(template: TemplateCode, role: Role | null): boolean {
@@ -73,7 +73,7 @@ export function canSendTemplate(template: TemplateCode, role: Role | null): bool
 /** The templates whose parameters the sender enters in a form. */
 export type FormTemplateCode = Extract<
   TemplateCode,
-  'propose_call' | 'propose_start_date' | 'request_document' | 'answer_pay' | 'answer_expected_pay'
+  'propose_call' | 'propose_start_date' | 'request_document' | 'reply_pay' | 'reply_expected_pay'
 >;
 
 /** A template that a user can choose: ready to send, or still without its parameters. */
@@ -95,28 +95,28 @@ export function listReplyOptions({ template, parameters }: TemplateContent): Tem
     case 'ask_start_date':
       return [{ template: 'propose_start_date', parameters: null }];
     case 'ask_pay':
-      return [{ template: 'answer_pay', parameters: null }];
+      return [{ template: 'reply_pay', parameters: null }];
     case 'ask_expected_pay':
-      return [{ template: 'answer_expected_pay', parameters: null }];
+      return [{ template: 'reply_expected_pay', parameters: null }];
     case 'request_document':
-      return documentAnswerSchema.options.map((answer) => ({
-        template: 'answer_document',
-        parameters: { ...parameters, answer },
+      return documentAvailabilitySchema.options.map((choice) => ({
+        template: 'reply_document',
+        parameters: { ...parameters, choice },
       }));
     case 'ask_accommodation':
-      return accommodationSchema.options.map((answer) => ({
-        template: 'answer_accommodation',
-        parameters: { answer },
+      return accommodationSchema.options.map((choice) => ({
+        template: 'reply_accommodation',
+        parameters: { choice },
       }));
     case 'ask_room_occupancy':
-      return roomOccupancySchema.options.map((answer) => ({
-        template: 'answer_room_occupancy',
-        parameters: { answer },
+      return roomOccupancySchema.options.map((choice) => ({
+        template: 'reply_room_occupancy',
+        parameters: { choice },
       }));
     case 'ask_transport':
-      return transportSchema.options.map((answer) => ({ template: 'answer_transport', parameters: { answer } }));
+      return transportSchema.options.map((choice) => ({ template: 'reply_transport', parameters: { choice } }));
     case 'ask_tools':
-      return toolsSchema.options.map((answer) => ({ template: 'answer_tools', parameters: { answer } }));
+      return toolsSchema.options.map((choice) => ({ template: 'reply_tools', parameters: { choice } }));
     default:
       return [];
   }

@@ -1,8 +1,8 @@
+import type { ApplicationCounts } from '@fach/domain/applications/application-schemas';
 import { applicationStatusSchema } from '@fach/domain/applications/application-status';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { ApplicationCounts } from '@fach/domain/applications/application-schemas';
 import { Chip, ChipBar } from '../../ui/chip.tsx';
 
 export const applicantFilterSchema = z.enum(['all', ...applicationStatusSchema.options, 'invited']);
@@ -21,7 +21,9 @@ interface ApplicantFilterBarProps {
 
 export function ApplicantFilterBar({ counts, selectedFilter, onChange }: ApplicantFilterBarProps): ReactNode {
   const { t } = useTranslation();
-  const visibleFilters = applicantFilterSchema.options.filter(
+  // The filter with which a notification opens the screen comes second, so that it is in view.
+  const [orderedFilters] = useState([...new Set(['all' as const, selectedFilter, ...applicantFilterSchema.options])]);
+  const visibleFilters = orderedFilters.filter(
     (filter) => filter === 'all' || filter === selectedFilter || getCount(counts, filter) !== 0,
   );
   return (

@@ -36,21 +36,22 @@ function InviteOfferCard({ offer, candidateId, invitationStatus }: InviteOfferCa
     );
   }
 
+  const inviteButton = (
+    <Button
+      variant="primary"
+      label={t('invitations.invite')}
+      requiresConnection
+      isLoading={inviteMutation.isPending}
+      onPress={() => inviteMutation.mutate({ offerId: offer.id, candidateId }, { onError: showError })}
+    />
+  );
   return (
     <Card>
-      <ListRow title={offer.title} subtitle={offer.city} />
-      {invitationStatus ? (
+      <ListRow title={offer.title} subtitle={offer.city} trailing={!invitationStatus && inviteButton} />
+      {invitationStatus && (
         <Row aria-live="polite">
           <InvitationBadge status={invitationStatus} />
         </Row>
-      ) : (
-        <Button
-          variant="primary"
-          label={t('invitations.invite')}
-          requiresConnection
-          isLoading={inviteMutation.isPending}
-          onPress={() => inviteMutation.mutate({ offerId: offer.id, candidateId }, { onError: showError })}
-        />
       )}
     </Card>
   );

@@ -30,21 +30,21 @@ export function formatMessage(content: MessageContent, t: TFunction, locale: Loc
       return t('messages.templates.request_document', {
         name: getQualificationLabel(parameters.qualification, locale),
       });
-    case 'answer_document':
-      return t(`messages.templates.answer_document.${parameters.answer}`, {
+    case 'reply_document':
+      return t(`messages.templates.reply_document.${parameters.choice}`, {
         name: getQualificationLabel(parameters.qualification, locale),
       });
-    case 'answer_pay':
-    case 'answer_expected_pay':
+    case 'reply_pay':
+    case 'reply_expected_pay':
       return t(`messages.templates.${template}`, { pay: formatPay(parameters, locale) });
-    case 'answer_accommodation':
-      return t(`messages.templates.answer_accommodation.${parameters.answer}`);
-    case 'answer_room_occupancy':
-      return t(`messages.templates.answer_room_occupancy.${parameters.answer}`);
-    case 'answer_transport':
-      return t(`messages.templates.answer_transport.${parameters.answer}`);
-    case 'answer_tools':
-      return t(`messages.templates.answer_tools.${parameters.answer}`);
+    case 'reply_accommodation':
+      return t(`messages.templates.reply_accommodation.${parameters.choice}`);
+    case 'reply_room_occupancy':
+      return t(`messages.templates.reply_room_occupancy.${parameters.choice}`);
+    case 'reply_transport':
+      return t(`messages.templates.reply_transport.${parameters.choice}`);
+    case 'reply_tools':
+      return t(`messages.templates.reply_tools.${parameters.choice}`);
     default:
       return t(`messages.templates.${template}`);
   }
@@ -58,5 +58,5 @@ export function getReplyLabel(
   if (parameters === null) {
     return template === questionTemplate ? t('messages.replies.anotherTime') : t(`messages.forms.${template}`);
   }
-  return 'answer' in parameters ? t(`messages.replies.${parameters.answer}`) : t('messages.replies.confirm');
+  return 'choice' in parameters ? t(`messages.replies.${parameters.choice}`) : t('messages.replies.confirm');
 }

@@ -5,6 +5,7 @@ import {
 } from '@fach/server/test/factories/application-factories';
 import { createMessage, listMessages } from '@fach/server/test/factories/message-factories';
 import { screen, waitFor } from '@testing-library/react-native';
+import { waitForStoredCache } from '../../../test/offline-actions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { fillField, navigateBack, pickOption, pressButton } from '../../../test/user-actions.ts';
@@ -96,6 +97,18 @@ it('keeps a failed message after the user leaves the thread', async () => {
 
   await pressButton(/Welder MIG\/MAG/);
   await pressButton('Messages');
+
+  expect(await screen.findByText('Not sent')).toBeVisible();
+});
+
+it('keeps a failed message through a restart', async () => {
+  const { company, device, path, unmount } = await openThread();
+  failNextRequest(device, `POST ${path}`);
+  await sendText('Do you have a car?');
+  await waitForStoredCache(device, company, 'Do you have a car?');
+  await unmount();
+
+  await renderApp(server, { device, path });
 
   expect(await screen.findByText('Not sent')).toBeVisible();
 });

@@ -75,8 +75,8 @@ export function TemplateForm({ template, offer, onSend }: TemplateFormProps): Re
       return <StartDateForm onSubmit={(parameters) => onSend({ template, parameters })} />;
     case 'request_document':
       return <DocumentForm trade={offer.trade} onSubmit={(parameters) => onSend({ template, parameters })} />;
-    case 'answer_pay':
-    case 'answer_expected_pay':
+    case 'reply_pay':
+    case 'reply_expected_pay':
       return (
         <PayTemplateForm
           currency={getRegionCurrency(offer.region)}

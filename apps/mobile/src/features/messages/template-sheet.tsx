@@ -25,7 +25,7 @@ const OPENING_OPTIONS: TemplateOption[] = [
   { template: 'propose_call', parameters: null },
   { template: 'propose_start_date', parameters: null },
   { template: 'request_document', parameters: null },
-  { template: 'answer_pay', parameters: null },
+  { template: 'reply_pay', parameters: null },
   { template: 'ask_start_date', parameters: {} },
   { template: 'ask_expected_pay', parameters: {} },
   { template: 'ask_pay', parameters: {} },

@@ -1,10 +1,11 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
 import { COMPANY_PROFILE, createCompany } from '../../../test/factories/company-factories.ts';
 import { createOffer } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { addQualification } from '../../../test/factories/qualification-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { listApplications } from './application-queries.ts';
 
 const server = await setUpTestServer();
 
@@ -83,4 +84,15 @@ it('matches each applicant against the offer’s requirements', async () => {
     { requirementMatch: { metCount: 0, totalCount: 2 } },
     { requirementMatch: { metCount: 1, totalCount: 2 } },
   ]);
+});
+
+it('reads a page of applicants and their matches with one query', async () => {
+  const { company, offer } = await createApplication(server);
+  await createApplication(server, { company, offer });
+  const transformResult = vi.fn(({ result }) => result);
+  const database = server.database.withPlugin({ transformQuery: ({ node }) => node, transformResult });
+
+  await listApplications({ ...server.dependencies, database }, company, { offerId: offer.id });
+
+  expect(transformResult).toHaveBeenCalledTimes(1);
 });

@@ -152,10 +152,10 @@ it('shows a blocked company its invitation as pending, without the name', async 
 it.each([
   ['applying', ({ company, offer, tradesperson }) => createApplication(server, { company, offer, tradesperson })],
   ['declining', ({ invitation, tradesperson }) => declineInvitation(tradesperson, invitation)],
-])('marks the invitation’s notification as read after %s', async (_, answerInvitation) => {
+])('marks the invitation’s notification as read after %s', async (_, respondToInvitation) => {
   const parties = await createInvitation(server);
 
-  await answerInvitation(parties);
+  await respondToInvitation(parties);
 
   expect(await listNotifications(parties.tradesperson)).toMatchObject([{ readAt: expect.any(String) }]);
 });

@@ -24,7 +24,7 @@ it('returns 201 and the trimmed text', async () => {
   expect(response.body).toMatchObject({ senderId: company.id, text: 'Grüß Gott', template: null, parameters: null });
 });
 
-it.each([CALL_PROPOSAL, { template: 'answer_pay', parameters: PAY }, { template: 'ask_start_date' }])(
+it.each([CALL_PROPOSAL, { template: 'reply_pay', parameters: PAY }, { template: 'ask_start_date' }])(
   'stores $template as a code with parameters',
   async (content) => {
     const { application, company, tradesperson } = await createApplication(server);

@@ -32,8 +32,8 @@ export const messages = {
     propose_call: 'Telefonat vorschlagen',
     propose_start_date: 'Arbeitsbeginn vorschlagen',
     request_document: 'Nachweis anfordern',
-    answer_pay: 'Bezahlung nennen',
-    answer_expected_pay: 'Lohnvorstellung nennen',
+    reply_pay: 'Bezahlung nennen',
+    reply_expected_pay: 'Lohnvorstellung nennen',
   },
   replies: {
     confirm: 'Passt',
@@ -58,35 +58,35 @@ export const messages = {
     propose_start_date: 'Passt Ihnen {{date}} als erster Arbeitstag?',
     confirm_start_date: 'Abgemacht: Der erste Arbeitstag ist {{date}}.',
     request_document: 'Bitte laden Sie den Nachweis für „{{name}}“ in Ihr Profil hoch.',
-    answer_document: {
+    reply_document: {
       in_profile: 'Der Nachweis für „{{name}}“ ist in meinem Profil.',
       will_add: 'Den Nachweis für „{{name}}“ lade ich bald in mein Profil hoch.',
       not_held: 'Einen Nachweis für „{{name}}“ habe ich nicht.',
     },
     ask_pay: 'Wie hoch ist die Bezahlung?',
-    answer_pay: 'Wir bieten {{pay}}.',
+    reply_pay: 'Wir bieten {{pay}}.',
     ask_expected_pay: 'Welche Bezahlung stellen Sie sich vor?',
-    answer_expected_pay: 'Ich stelle mir {{pay}} vor.',
+    reply_expected_pay: 'Ich stelle mir {{pay}} vor.',
     ask_accommodation: 'Stellen Sie eine Unterkunft?',
-    answer_accommodation: {
+    reply_accommodation: {
       free: 'Wir stellen eine kostenlose Unterkunft.',
       paid: 'Wir stellen eine Unterkunft, die Kosten tragen Sie.',
       none: 'Wir stellen keine Unterkunft.',
     },
     ask_room_occupancy: 'Wie viele Personen wohnen in einem Zimmer?',
-    answer_room_occupancy: {
+    reply_room_occupancy: {
       single: 'Sie bekommen ein Einzelzimmer.',
       double: 'In einem Zimmer wohnen zwei Personen.',
       shared: 'In einem Zimmer wohnen drei oder mehr Personen.',
     },
     ask_transport: 'Stellen Sie den Transport zur Arbeit?',
-    answer_transport: {
+    reply_transport: {
       provided: 'Wir stellen den Transport zur Arbeit.',
       reimbursed: 'Wir erstatten Ihre Fahrtkosten.',
       none: 'Die Anfahrt organisieren und bezahlen Sie selbst.',
     },
     ask_tools: 'Stellen Sie Ausrüstung und Werkzeug?',
-    answer_tools: {
+    reply_tools: {
       provided: 'Wir stellen Ausrüstung und Werkzeug.',
       own: 'Bitte bringen Sie Ihr eigenes Werkzeug mit.',
     },

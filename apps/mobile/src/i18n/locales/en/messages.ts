@@ -32,8 +32,8 @@ export const messages = {
     propose_call: 'Propose a call',
     propose_start_date: 'Propose a start date',
     request_document: 'Ask for a document',
-    answer_pay: 'State the pay',
-    answer_expected_pay: 'State your rate',
+    reply_pay: 'State the pay',
+    reply_expected_pay: 'State your rate',
   },
   replies: {
     confirm: 'Confirm',
@@ -58,34 +58,34 @@ export const messages = {
     propose_start_date: 'Does {{date}} suit you as the first day of work?',
     confirm_start_date: 'Agreed: the first day of work is {{date}}.',
     request_document: 'Please add the document for “{{name}}” to your profile.',
-    answer_document: {
+    reply_document: {
       in_profile: 'The document for “{{name}}” is in my profile.',
       will_add: 'I will add the document for “{{name}}” to my profile soon.',
       not_held: 'I do not have a document for “{{name}}”.',
     },
     ask_pay: 'What is the pay?',
-    answer_pay: 'We offer {{pay}}.',
+    reply_pay: 'We offer {{pay}}.',
     ask_expected_pay: 'What pay do you expect?',
-    answer_expected_pay: 'I expect {{pay}}.',
+    reply_expected_pay: 'I expect {{pay}}.',
     ask_accommodation: 'Do you provide accommodation?',
-    answer_accommodation: {
+    reply_accommodation: {
       free: 'We provide free accommodation.',
       paid: 'We provide accommodation, and you pay for it.',
       none: 'We do not provide accommodation.',
     },
     ask_room_occupancy: 'How many people share a room?',
-    answer_room_occupancy: {
+    reply_room_occupancy: {
       single: 'You get a room of your own.',
       double: 'Two people share a room.',
       shared: 'Three or more people share a room.',
     },
     ask_transport: 'Do you provide transport to work?',
-    answer_transport: {
+    reply_transport: {
       provided: 'We provide transport to work.',
       reimbursed: 'We refund your travel costs.',
       none: 'You arrange and pay for your own transport.',
     },
     ask_tools: 'Do you provide the equipment and tools?',
-    answer_tools: { provided: 'We provide the equipment and tools.', own: 'Please bring your own tools.' },
+    reply_tools: { provided: 'We provide the equipment and tools.', own: 'Please bring your own tools.' },
   },
 };

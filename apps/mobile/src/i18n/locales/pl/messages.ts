@@ -38,8 +38,8 @@ export const messages = {
     propose_call: 'Zaproponuj rozmowę',
     propose_start_date: 'Zaproponuj początek pracy',
     request_document: 'Poproś o dokument',
-    answer_pay: 'Podaj stawkę',
-    answer_expected_pay: 'Podaj swoją stawkę',
+    reply_pay: 'Podaj stawkę',
+    reply_expected_pay: 'Podaj swoją stawkę',
   },
   replies: {
     confirm: 'Pasuje',
@@ -65,34 +65,34 @@ export const messages = {
     propose_start_date: 'Czy {{date}} pasuje jako pierwszy dzień pracy?',
     confirm_start_date: 'Ustalone: pierwszy dzień pracy to {{date}}.',
     request_document: 'Prosimy o dodanie do profilu dokumentu „{{name}}”.',
-    answer_document: {
+    reply_document: {
       in_profile: 'Dokument „{{name}}” jest w moim profilu.',
       will_add: 'Wkrótce dodam do profilu dokument „{{name}}”.',
       not_held: 'Nie mam dokumentu „{{name}}”.',
     },
     ask_pay: 'Jaka jest stawka?',
-    answer_pay: 'Oferujemy {{pay}}.',
+    reply_pay: 'Oferujemy {{pay}}.',
     ask_expected_pay: 'Jakiej stawki oczekujesz?',
-    answer_expected_pay: 'Oczekuję {{pay}}.',
+    reply_expected_pay: 'Oczekuję {{pay}}.',
     ask_accommodation: 'Czy firma zapewnia nocleg?',
-    answer_accommodation: {
+    reply_accommodation: {
       free: 'Zapewniamy bezpłatny nocleg.',
       paid: 'Zapewniamy nocleg na Twój koszt.',
       none: 'Nie zapewniamy noclegu.',
     },
     ask_room_occupancy: 'Ile osób mieszka w jednym pokoju?',
-    answer_room_occupancy: {
+    reply_room_occupancy: {
       single: 'Dostaniesz pokój jednoosobowy.',
       double: 'W pokoju mieszkają dwie osoby.',
       shared: 'W pokoju mieszkają co najmniej trzy osoby.',
     },
     ask_transport: 'Czy firma zapewnia dojazd do pracy?',
-    answer_transport: {
+    reply_transport: {
       provided: 'Zapewniamy dojazd do pracy.',
       reimbursed: 'Zwracamy koszty dojazdu.',
       none: 'Dojazd organizujesz i opłacasz we własnym zakresie.',
     },
     ask_tools: 'Czy firma zapewnia sprzęt i narzędzia?',
-    answer_tools: { provided: 'Zapewniamy sprzęt i narzędzia.', own: 'Zabierz własne narzędzia.' },
+    reply_tools: { provided: 'Zapewniamy sprzęt i narzędzia.', own: 'Zabierz własne narzędzia.' },
   },
 };
