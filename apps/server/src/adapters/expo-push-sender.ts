@@ -42,7 +42,7 @@ async function withTimeout<Result>(request: Promise<Result>, timeoutMs: number):
   return Promise.race([request, timeout]);
 }
 
-function throttleSender(sendBatch: BatchSender, messagesPerSecond: number): BatchSender {
+function createThrottledSender(sendBatch: BatchSender, messagesPerSecond: number): BatchSender {
   const throttle = pThrottle({
     limit: messagesPerSecond,
     interval: 1000,
@@ -84,8 +84,8 @@ export function createExpoPushSender(accessToken: string | undefined, timeoutMs 
   }
 
   const sendersByPriority = {
-    immediate: throttleSender(sendBatch, IMMEDIATE_MESSAGES_PER_SECOND),
-    bulk: throttleSender(sendBatch, BULK_MESSAGES_PER_SECOND),
+    immediate: createThrottledSender(sendBatch, IMMEDIATE_MESSAGES_PER_SECOND),
+    bulk: createThrottledSender(sendBatch, BULK_MESSAGES_PER_SECOND),
   };
 
   return {

@@ -15,7 +15,7 @@ function createDeviceWithPermission(permission) {
   return device;
 }
 
-function returnToForeground() {
+function moveAppToForeground() {
   return act(() => {
     focusManager.setFocused(false);
     focusManager.setFocused(true);
@@ -117,7 +117,7 @@ describe('the push token', () => {
     await renderApp(server, { user, device, path: '/settings' });
 
     await pressButton('Open phone settings');
-    await returnToForeground();
+    await moveAppToForeground();
 
     await waitForRegistration(device, user);
   });
@@ -151,8 +151,8 @@ describe('the settings', () => {
     const user = await createTradesperson(server);
     await renderApp(server, { user, path: '/settings' });
 
-    await fireEvent(await screen.findByLabelText('Messages'), 'valueChange', false);
-    await fireEvent(await screen.findByLabelText('Job alerts'), 'valueChange', false);
+    await fireEvent(await screen.findByRole('switch', { name: 'Messages' }), 'valueChange', false);
+    await fireEvent(await screen.findByRole('switch', { name: 'Job alerts' }), 'valueChange', false);
 
     await waitFor(async () => {
       const response = await user.client.get('/me/notification-settings');
@@ -164,9 +164,9 @@ describe('the settings', () => {
     const { device } = await renderApp(server, { user: await createTradesperson(server), path: '/settings' });
     device.interceptors.set('PATCH /me/notification-settings', () => Promise.reject(new Error('connection lost')));
 
-    await fireEvent(await screen.findByLabelText('Messages'), 'valueChange', false);
+    await fireEvent(await screen.findByRole('switch', { name: 'Messages' }), 'valueChange', false);
     await screen.findByRole('alert');
 
-    await waitFor(() => expect(screen.getByLabelText('Messages')).toHaveProp('on', true));
+    await waitFor(() => expect(screen.getByRole('switch', { name: 'Messages' })).toHaveProp('on', true));
   });
 });

@@ -18,14 +18,20 @@ export async function listPushMessages(
     select "notificationId" as notification_id, "pushTokenId" as push_token_id
     from jsonb_to_recordset(${deliveries}) as input ("notificationId" uuid, "pushTokenId" bigint)
   )`;
-  const rows = await selectNotifications(database)
-    .innerJoin(deliveryRows.as('deliveries'), 'deliveries.notificationId', 'notifications.id')
+  // LIMIT keeps this subquery an index lookup per delivery. As a plain join, it is planned as a table scan.
+  const notification = selectNotifications(database)
+    .where('notifications.userId', '=', sql.ref<string>('pushTokens.userId'))
+    .where('notifications.id', '=', sql.ref<string>('deliveries.notificationId'))
+    .where(isTypeEnabled())
+    .limit(sql.lit(1));
+  const rows = await database
+    .selectFrom(deliveryRows.as('deliveries'))
     .innerJoin('pushTokens', 'pushTokens.id', 'deliveries.pushTokenId')
     .innerJoin('users', 'users.id', 'pushTokens.userId')
+    .crossJoinLateral(notification.as('notification'))
+    .selectAll('notification')
     .select(['deliveries.pushTokenId', 'pushTokens.token', 'users.locale'])
-    .whereRef('notifications.userId', '=', 'pushTokens.userId')
     .where('users.suspendedAt', 'is', null)
-    .where(isTypeEnabled())
     .execute();
 
   return rows

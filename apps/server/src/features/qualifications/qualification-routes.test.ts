@@ -2,8 +2,8 @@ import { qualificationCodeSchema } from '@fach/domain/qualifications/qualificati
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createCompany } from '../../../test/factories/company-factories.ts';
 import { createDocument } from '../../../test/factories/file-factories.ts';
-import { addQualification } from '../../../test/factories/qualification-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
+import { addQualification } from '../../../test/factories/qualification-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();
