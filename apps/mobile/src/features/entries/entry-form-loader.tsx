@@ -14,8 +14,9 @@ interface EntryFormLoaderProps<Kind extends EntryKind> {
 export function EntryFormLoader<Kind extends EntryKind>({ kind, children }: EntryFormLoaderProps<Kind>): ReactNode {
   const { t } = useTranslation();
   const entryId = useIdParameter();
+  const titleKey: `entries.${EntryKind}.title` = `entries.${kind}.title`;
   return (
-    <FormLoader title={t(`entries.${kind as EntryKind}.title`)} query={useEntriesQuery(kind)}>
+    <FormLoader title={t(titleKey)} query={useEntriesQuery(kind)}>
       {(entries) => children(entries.find((entry) => entry.id === entryId))}
     </FormLoader>
   );

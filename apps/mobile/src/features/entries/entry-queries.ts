@@ -30,7 +30,7 @@ export function useSaveEntryMutation(
         await api.put(`${getEntriesPath(kind)}/${entry.id}`, entry);
       }
     },
-    onSettled: () => invalidateResources(queryClient, 'entries', 'cv'),
+    onSettled: () => invalidateResources(queryClient, 'entries'),
   });
 }
 
@@ -38,6 +38,6 @@ export function useDeleteEntryMutation(kind: EntryKind): UseMutationResult<undef
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: (entryId) => api.delete(`${getEntriesPath(kind)}/${entryId}`),
-    onSettled: () => invalidateResources(queryClient, 'entries', 'cv'),
+    onSettled: () => invalidateResources(queryClient, 'entries'),
   });
 }

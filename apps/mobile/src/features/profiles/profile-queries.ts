@@ -21,7 +21,7 @@ export function useUpdateProfileMutation(): UseMutationResult<Profile, Error, Pr
     onSuccess: (profile) => {
       queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
       // An offer's distance and requirement match depend on the profile.
-      invalidateResources(queryClient, 'offers', 'cv');
+      invalidateResources(queryClient, 'offers');
     },
     // After a lost response, the server may have stored the update.
     onError: () => invalidateResources(queryClient, 'profile'),

@@ -6,6 +6,7 @@ import { QueryView } from '../../ui/query-view.tsx';
 import { TabScreen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { SettingsButton } from '../accounts/settings-button.tsx';
+import { useCvQuery } from '../cv/cv-queries.ts';
 import { DocumentsSection } from '../documents/documents-section.tsx';
 import { OwnEntriesSection } from '../entries/own-entries-section.tsx';
 import { OwnQualificationsSection } from '../qualifications/own-qualifications-section.tsx';
@@ -19,6 +20,8 @@ export function ProfileScreen(): ReactNode {
   const router = useRouter();
   const { queryClient } = useServices();
   const profileQuery = useProfileQuery();
+  // The CV controls mount after the profile has loaded, and their request must not wait for that.
+  useCvQuery();
 
   return (
     <TabScreen title={t('common.tabs.profile')} actions={<SettingsButton />}>

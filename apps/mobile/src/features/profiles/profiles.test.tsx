@@ -1,6 +1,7 @@
 import { createUser } from '@fach/server/test/factories/account-factories';
 import { createCandidate, createProfileView, createTradesperson } from '@fach/server/test/factories/profile-factories';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createTestDevice } from '../../../test/create-test-device.tsx';
 import { fillProfileForm } from '../../../test/fill-profile-form.ts';
 import { pickLocality } from '../../../test/pick-locality.ts';
 import { renderApp } from '../../../test/render-app.tsx';
@@ -81,6 +82,15 @@ describe('phone field', () => {
 
     expect(await screen.findByText('Check the number and its calling code.')).toBeVisible();
   });
+});
+
+it('requests the CV without waiting for the profile', async () => {
+  const device = createTestDevice(server);
+  device.interceptors.set('GET /me/tradesperson-profile', () => new Promise(() => undefined));
+
+  await renderApp(server, { user: await createTradesperson(server), path: '/profile', device });
+
+  await waitFor(() => expect(device.requests).toContain('GET /me/cv'));
 });
 
 it('leads to the following step after one is skipped', async () => {

@@ -14,7 +14,7 @@ export function useSavedCandidatesQuery(): PagedQuery<CandidateListItem> {
   return usePagedQuery('candidates', SAVED_LIST_PATH);
 }
 
-function cacheSavedState(queryClient: QueryClient, candidateId: string, isSaved: boolean): void {
+function updateCachedCandidate(queryClient: QueryClient, candidateId: string, isSaved: boolean): void {
   updateListItem(queryClient, 'candidates', candidateId, { isSaved });
   queryClient.setQueryData<Candidate>(
     getCandidateQueryKey(candidateId),
@@ -41,14 +41,14 @@ export function useSaveCandidateMutation(candidateId: string): UseMutationResult
     // Requests in one scope run in order, so a quick Undo cannot overtake its removal.
     scope: { id: path },
     mutationFn: (isSaved) => (isSaved ? api.put(path) : api.delete(path)),
-    onMutate: (isSaved) => cacheSavedState(queryClient, candidateId, isSaved),
+    onMutate: (isSaved) => updateCachedCandidate(queryClient, candidateId, isSaved),
     onError: (error) => showError(error),
     onSettled: async (_result, error, isSaved) => {
       // The response to a list request that started earlier can predate the change.
       await queryClient.cancelQueries(SAVED_LIST_FILTER);
       const isLastMutation = queryClient.isMutating({ mutationKey: [path] }) === 1;
       if (isLastMutation) {
-        cacheSavedState(queryClient, candidateId, error ? !isSaved : isSaved);
+        updateCachedCandidate(queryClient, candidateId, error ? !isSaved : isSaved);
         invalidateSavedList(queryClient, candidateId);
       }
     },

@@ -9,7 +9,7 @@ const QUALIFICATION_TERMS = QUALIFICATION_DEFINITIONS.flatMap(({ code }) =>
   listAcceptedCodes(code).map((heldCode) => ({ heldCode, term: getListingTerm({ qualification: code }) })),
 );
 
-/** Returns the term of the shortest range of listings that contains every match of `filters`. */
+/** Returns the term whose listings contain every match of `filters`, preferring the more selective filter. */
 export function getListingTerm({ trade, qualification, language }: CandidateFilters): string {
   if (trade) return `trade:${trade}`;
   if (qualification) return `qualification:${qualification}`;

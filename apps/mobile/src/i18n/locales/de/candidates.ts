@@ -8,7 +8,7 @@ export const candidates = {
     city: 'Wohnort (ohne Umkreis)',
     trade: 'Beruf',
     availability: 'Verfügbarkeit',
-    qualification: 'Qualifikation',
+    qualification: 'Nachweis',
     language: 'Sprache',
     workCountry: 'Einsatzland',
     region: 'Region',
@@ -19,8 +19,8 @@ export const candidates = {
     not_available: 'Nicht verfügbar',
   },
   qualificationStatus: {
-    met: 'Qualifikation angegeben',
-    comparable: 'Vergleichbare Qualifikation',
+    met: 'Nachweis angegeben',
+    comparable: 'Vergleichbarer Nachweis',
   },
   dailyLimit: {
     title: 'Heute keine weiteren Profile',

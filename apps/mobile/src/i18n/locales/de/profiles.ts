@@ -24,7 +24,7 @@ export const profiles = {
       reason: 'Zeigen Sie, wo Sie gearbeitet haben. Das steht dann auch im Lebenslauf.',
     },
     qualifications: {
-      action: 'Scheine eintragen',
+      action: 'Nachweise eintragen',
       reason: 'Jedes Angebot zeigt dann, welche Anforderungen Sie erfüllen.',
     },
     documents: {
