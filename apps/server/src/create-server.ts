@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { fastify, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.ts';
 import { registerAdmissionChecks } from './http/admission-checks.ts';
 import { ApiError } from './http/api-error.ts';
 import type { ApiServer } from './http/api-server.ts';
 import { registerAuthentication } from './http/authentication.ts';
+import { compileSerializer } from './http/compile-serializer.ts';
 import { compileValidator } from './http/compile-validator.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { registerJsonResponseHook } from './http/json-response-hook.ts';
 import { registerOpenApi } from './http/register-openapi.ts';
+import { RequestLogController } from './logging/request-log-controller.ts';
 import { registerRoutes } from './register-routes.ts';
 
 const MAX_BODY_BYTES = 128 * 1024;
@@ -22,6 +24,7 @@ export function createServer(dependencies: Dependencies): ApiServer {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const server = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -33,7 +36,7 @@ export function createServer(dependencies: Dependencies): ApiServer {
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(compileValidator);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `no ${request.method} route matches the path`);

@@ -1,5 +1,7 @@
-import { once } from 'node:events';
-
-export async function waitForShutdownSignal(): Promise<void> {
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+/** The listener stays, because a process under npm receives SIGTERM twice: from the supervisor and from npm. */
+export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => {
+    process.on('SIGTERM', resolve);
+    process.once('SIGINT', resolve);
+  });
 }

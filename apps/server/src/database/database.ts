@@ -30,7 +30,7 @@ export function createDatabase(databaseUrl: string, options: DatabaseOptions = {
     queue_timeout: timeoutSeconds,
     // statement_timeout needs a server that responds; these two end the wait for one that does not.
     query_timeout: timeoutSeconds,
-    cancel_timeout: 1,
+    cancel_timeout: 0.25,
     backoff: () => RECONNECT_DELAY_SECONDS,
     onnotice: () => undefined,
     // Dates and timestamps are read as the strings that the API returns.
