@@ -23,7 +23,11 @@ export const SCENES: Scene[] = [
     name: 'jobs-empty',
     email: DEMO_EMAILS.tradesperson,
     arrange: async ({ page }) => {
-      await page.getByRole('textbox').fill('nurek');
+      await pressIcon(page, 'locate-fixed');
+      await page.getByText('Szczecin +50 km').waitFor();
+      await pressIcon(page, 'sliders-horizontal');
+      await page.getByRole('dialog').getByRole('textbox').first().fill('150');
+      await page.getByRole('dialog').getByRole('button').last().click();
       await page.locator('.lucide-search-x').waitFor();
     },
   },

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { acceptNumericText } from '../query-parameters/query-parameter-schemas.ts';
-import { createTextSchema } from '../text/text-schemas.ts';
-import { requireTogether } from '../query-parameters/require-together.ts';
 import { withErrorCode } from '../errors/field-errors.ts';
+import { acceptNumericText } from '../query-parameters/query-parameter-schemas.ts';
+import { requireTogether } from '../query-parameters/require-together.ts';
+import { createTextSchema } from '../text/text-schemas.ts';
 
 /** A GeoNames id. */
 export const localityIdSchema = z.int32().positive();

@@ -5,10 +5,13 @@ import { localityIdSchema } from './locality-schemas.ts';
 
 export const MAX_RADIUS_KM = 200;
 
+export const radiusKmSchema = z.number().min(0).max(MAX_RADIUS_KM);
+
+/** The filter's two query parameters. */
 export const radiusFilterSchema = z
   .object({
     localityId: acceptNumericText(localityIdSchema),
-    radiusKm: acceptNumericText(z.number().min(0).max(MAX_RADIUS_KM)),
+    radiusKm: acceptNumericText(radiusKmSchema),
   })
   .partial();
 export type RadiusFilter = z.infer<typeof radiusFilterSchema>;

@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
-// A query string holds only text. These wrappers let one schema read it as well as JSON.
+// A query string holds only text. These wrappers let the schema of a JSON value read it.
 
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 
-/** A codec, because a response schema must be able to encode, which `z.preprocess` cannot. */
 function acceptText<Value>(schema: z.ZodType<Value>, parseText: (text: string) => unknown): z.ZodType<Value> {
-  return z.codec(z.unknown(), schema, {
-    decode: (value) => (typeof value === 'string' ? parseText(value) : value),
-    encode: (value) => value,
-  });
+  return z.preprocess((value) => (typeof value === 'string' ? parseText(value) : value), schema);
 }
 
 export function acceptNumericText(schema: z.ZodType<number>): z.ZodType<number> {

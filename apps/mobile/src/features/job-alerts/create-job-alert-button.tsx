@@ -1,6 +1,8 @@
 import type { OfferFilters } from '@fach/domain/offer-search/offer-filters';
+import { hashKey } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
@@ -8,8 +10,6 @@ import { showToast } from '../../ui/toast.tsx';
 import { useRequestPushPermission } from '../notifications/use-request-push-permission.ts';
 import { useSession } from '../sign-in/use-session.ts';
 import { useCreateJobAlertMutation, useJobAlertsQuery } from './job-alert-queries.ts';
-import { hashKey } from '@tanstack/react-query';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 
 function TradespersonAlertButton({ filters }: { filters: OfferFilters }): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { Locality } from '@fach/domain/localities/locality-schemas';
 import { formatLocation } from '@fach/domain/regions/regions';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { type Control, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale.ts';
 import { useServices } from '../../services/services.ts';

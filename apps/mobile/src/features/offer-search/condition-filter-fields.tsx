@@ -10,7 +10,7 @@ import { Field } from '../../ui/forms/field.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListCard } from '../../ui/list-card.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
-import { excludesOnlyAgencies, NON_AGENCY_CONTRACT_FORMS } from './describe-filters.ts';
+import { isNoAgenciesFilter, NON_AGENCY_CONTRACT_FORMS } from './describe-filters.ts';
 import type { FilterFormValues } from './filter-form-schema.ts';
 
 export function ConditionFilterFields({
@@ -44,7 +44,7 @@ export function ConditionFilterFields({
         />
         <SwitchRow
           label={t('offerSearch.noAgencies')}
-          value={excludesOnlyAgencies(contractForms.value)}
+          value={isNoAgenciesFilter(contractForms.value)}
           onChange={(isEnabled) => contractForms.onChange(isEnabled ? NON_AGENCY_CONTRACT_FORMS : [])}
         />
       </ListCard>

@@ -9,7 +9,7 @@ import type { TFunction } from 'i18next';
 
 export const NON_AGENCY_CONTRACT_FORMS: ContractForm[] = contractFormSchema.exclude(['agency']).options;
 
-export function excludesOnlyAgencies(contractForms: ContractForm[]): boolean {
+export function isNoAgenciesFilter(contractForms: ContractForm[]): boolean {
   return !contractForms.includes('agency') && NON_AGENCY_CONTRACT_FORMS.every((form) => contractForms.includes(form));
 }
 
@@ -29,7 +29,7 @@ export function describePayFilter(
 }
 
 function describeContractForms(contractForms: ContractForm[], t: TFunction, locale: Locale): string {
-  return excludesOnlyAgencies(contractForms)
+  return isNoAgenciesFilter(contractForms)
     ? t('offerSearch.noAgencies')
     : contractForms.map((form) => getContractFormLabel(form, locale)).join(', ');
 }

@@ -1,22 +1,21 @@
+import type { OfferFilters } from '@fach/domain/offer-search/offer-filters';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale.ts';
 import { Chip, ChipBar } from '../../ui/chip.tsx';
 import { RemovableChip } from '../../ui/filter-chip.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { SearchInput } from '../../ui/search-input.tsx';
 import { SCREEN_PADDING } from '../../ui/theme.ts';
 import { LocationFilterChip } from '../localities/location-filter-chip.tsx';
 import { NearMeChip } from '../localities/near-me-chip.tsx';
+import type { SearchArea } from '../localities/search-area.ts';
 import { TradeFilterChips } from '../trades/trade-filter-chips.tsx';
 import { describeOtherFilters, describePayFilter } from './describe-filters.ts';
 import { FilterSheet } from './filter-sheet.tsx';
+import { FiltersButton } from './filters-button.tsx';
 import { getSearchArea, type OfferSearchProps, updateFilters, updateSearchArea } from './offer-search.ts';
-import type { OfferFilters } from '@fach/domain/offer-search/offer-filters';
-import type { SearchArea } from '../localities/search-area.ts';
 
 export function FilterBar({ search, onChange }: OfferSearchProps): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +24,7 @@ export function FilterBar({ search, onChange }: OfferSearchProps): ReactNode {
   const { filters } = search;
   const searchArea = getSearchArea(search);
   const payLabel = describePayFilter(filters, t, locale);
+  const otherFilters = describeOtherFilters(filters, t, locale);
 
   function changeFilters(update: OfferFilters): void {
     onChange(updateFilters(search, update));
@@ -44,10 +44,8 @@ export function FilterBar({ search, onChange }: OfferSearchProps): ReactNode {
             onChange={(searchText) => changeFilters({ searchText })}
           />
         </Column>
-        <IconButton
-          isOutlined
-          icon={SlidersHorizontal}
-          label={t('offerSearch.filters')}
+        <FiltersButton
+          activeCount={otherFilters.length + (payLabel === '' ? 0 : 1)}
           onPress={() => setIsSheetOpen(true)}
         />
       </Row>
@@ -63,7 +61,7 @@ export function FilterBar({ search, onChange }: OfferSearchProps): ReactNode {
             onRemove={() => changeFilters({ minHourlyPay: undefined, currency: undefined, payBasis: undefined })}
           />
         )}
-        {describeOtherFilters(filters, t, locale).map(({ name, label }) => (
+        {otherFilters.map(({ name, label }) => (
           <RemovableChip key={name} label={label} onRemove={() => changeFilters({ [name]: undefined })} />
         ))}
       </ChipBar>

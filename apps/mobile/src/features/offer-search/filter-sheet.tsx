@@ -5,6 +5,7 @@ import { getPayBasisLabel } from '@fach/domain/offers/pay-formats';
 import { COUNTRIES, getCountryLabel } from '@fach/domain/regions/regions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useLocale } from '../../i18n/use-locale.ts';
 import { Button } from '../../ui/button.tsx';
 import { ChoiceField } from '../../ui/forms/choice-field.tsx';
@@ -12,13 +13,17 @@ import { PickerField } from '../../ui/forms/picker-field.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { Row } from '../../ui/layout.tsx';
-import { ScrollContent } from '../../ui/scroll-content.tsx';
+import { SCROLL_CONTENT_STYLE } from '../../ui/scroll-content.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { CONTROL_HEIGHT } from '../../ui/theme.ts';
 import { AmountField } from '../offers/amount-field.tsx';
 import { useRegionOptions } from '../regions/use-region-options.ts';
 import { ConditionFilterFields } from './condition-filter-fields.tsx';
 import { filterFormSchema, toFilterFormValues } from './filter-form-schema.ts';
+
+// Keeps the focused field above the footer, which stands on the keyboard.
+const FOCUSED_FIELD_OFFSET = 2 * CONTROL_HEIGHT;
 
 interface FilterSheetProps {
   filters: OfferFilters;
@@ -47,7 +52,11 @@ export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps): R
 
   return (
     <Sheet title={t('offerSearch.filters')} footer={footer} onClose={onClose}>
-      <ScrollContent>
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={SCROLL_CONTENT_STYLE}
+      >
         <Section title={t('offerSearch.pay')}>
           <AmountField
             control={control}
@@ -86,7 +95,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps): R
           <PickerField control={control} name="region" label={t('common.region')} options={regionOptions} isOptional />
           <TextField control={control} name="city" label={t('common.city')} autoCapitalize="words" isOptional />
         </Section>
-      </ScrollContent>
+      </KeyboardAwareScrollView>
     </Sheet>
   );
 }

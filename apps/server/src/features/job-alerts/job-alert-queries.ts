@@ -9,9 +9,10 @@ function selectOwnJobAlerts(database: Database, userId: string): SelectQueryBuil
   return database
     .selectFrom('jobAlerts')
     .select(['id', 'filters', 'active', 'createdAt'])
-    .select(({ selectFrom }) =>
+    .select((builder) =>
       jsonObjectFrom(
-        selectFrom('localities')
+        builder
+          .selectFrom('localities')
           .select(['localities.id', 'name', 'region'])
           .whereRef('localities.id', '=', 'jobAlerts.localityId'),
       ).as('locality'),

@@ -4,8 +4,8 @@ import { createCompany } from '../../../test/factories/company-factories.ts';
 import { createJobAlert } from '../../../test/factories/job-alert-factories.ts';
 import { createOffer } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
-import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { listOfferIds } from '../../../test/list-offers.ts';
+import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();

@@ -12,6 +12,7 @@ it.each([
   ['Schwedt/Oder', 'DE-BB', LOCALITY_IDS.schwedt],
   ['Frankfurt', 'DE-HE', 2925533],
   ['Frankfurt', 'DE-BB', 2925535],
+  ['Fürth', 'DE-BY', 2923544],
   ['Gorzów', 'PL-08', 3098722],
 ])('resolves city %j in region %s', async (city, region, expectedId) => {
   expect(await resolveLocality(server.database, { city, region })).toBe(expectedId);

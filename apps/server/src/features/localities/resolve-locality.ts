@@ -8,6 +8,10 @@ interface LocationInput {
   localityId?: number | null;
 }
 
+function getOnlyId([locality, otherLocality]: { id: number }[]): number | null {
+  return locality && !otherLocality ? locality.id : null;
+}
+
 /** Returns the id to store: `localityId` if given, else that of the only locality in `region` named `city`. */
 export async function resolveLocality(
   database: Database,
@@ -20,13 +24,15 @@ export async function resolveLocality(
   if (!region || !city) {
     return null;
   }
-  const [locality, namesake] = await database
+  const namesakes = await database
     .selectFrom('localityKeys')
     .innerJoin('localities', 'localities.id', 'localityKeys.localityId')
-    .select('id')
+    .select(['id', 'name'])
     .where('key', '=', normalizeSearchText(city))
     .where('isName', '=', true)
     .where('region', '=', region)
     .execute();
-  return locality && !namesake ? locality.id : null;
+  // Fürth and Furth have the same key, so the typed diacritics decide between them.
+  const equallySpelled = namesakes.filter(({ name }) => name.toLowerCase().startsWith(city.toLowerCase()));
+  return getOnlyId(namesakes) ?? getOnlyId(equallySpelled);
 }

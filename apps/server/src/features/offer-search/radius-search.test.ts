@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { copyOffer } from '../../../test/factories/copy-offer.ts';
 import { createOffer } from '../../../test/factories/offer-factories.ts';
-import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { listAllOffers } from '../../../test/list-offers.ts';
+import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { readLocalities } from '../localities/read-localities.ts';
 

@@ -3,8 +3,8 @@ import { createCompany } from '../../../test/factories/company-factories.ts';
 import { copyOffer } from '../../../test/factories/copy-offer.ts';
 import { createOffer, createOffers } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
-import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { listAllOffers, listOfferIds } from '../../../test/list-offers.ts';
+import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { MAX_SCANNED_OFFER_COUNT } from './match-queries.ts';
 
