@@ -12,8 +12,9 @@ jest.mock('expo-file-system', () => {
     constructor(...segments) {
       this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
     }
+    create() {}
   }
-  for (const methodName of ['canPreview', 'create', 'move', 'preview', 'upload']) {
+  for (const methodName of ['canPreview', 'move', 'preview', 'upload']) {
     MockEntry.prototype[methodName] = jest.fn();
   }
   return { Directory: MockEntry, File: MockEntry, Paths: { cache: 'file:///cache' }, UploadType: { MULTIPART: 1 } };

@@ -24,7 +24,7 @@ async function chooseFile(device, content = createSamplePdf()) {
 }
 
 /** The next upload reports 40% and then waits until it is cancelled. */
-function stallNextUpload(device) {
+function blockNextUpload(device) {
   device.deviceFiles.uploadFile.mockImplementationOnce(({ signal, onProgress }) => {
     onProgress(0.4);
     return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('aborted'))));
@@ -98,7 +98,7 @@ describe('adding a document', () => {
   it('shows the progress', async () => {
     const { device } = await renderNewDocumentForm();
     await chooseFile(device);
-    stallNextUpload(device);
+    blockNextUpload(device);
 
     await pressButton('Upload');
 
@@ -108,7 +108,7 @@ describe('adding a document', () => {
   it('retries a cancelled upload', async () => {
     const { device } = await renderNewDocumentForm();
     await chooseFile(device);
-    stallNextUpload(device);
+    blockNextUpload(device);
     await pressButton('Upload');
     await pressButton('Cancel');
     await screen.findByText('The upload was cancelled.');

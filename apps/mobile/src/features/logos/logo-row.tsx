@@ -26,6 +26,8 @@ export function LogoRow({ company }: { company: Pick<CompanySummary, 'logoUrl'> 
     }
   });
   const isBusy = pickFile.isPending || setLogo.isPending;
+  // The remove button takes the place of the row's default chevron.
+  const idleTrailing = company.logoUrl ? false : undefined;
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -38,13 +40,13 @@ export function LogoRow({ company }: { company: Pick<CompanySummary, 'logoUrl'> 
   }
 
   return (
-    <Row gap={0}>
+    <Row gap={0} style={company.logoUrl !== null && { marginRight: -12 }}>
       <Column isFlexible>
         <ListRow
           icon={ImageIcon}
           title={t(company.logoUrl ? 'documents.logo.change' : 'documents.logo.add')}
           subtitle={t('documents.logo.hint')}
-          trailing={isBusy ? <ActivityIndicator /> : undefined}
+          trailing={isBusy ? <ActivityIndicator /> : idleTrailing}
           requiresConnection
           disabled={isBusy}
           onPress={() => pickFile.mutate('library')}

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { createDocument, listDocuments, listStoredKeys } from '../../../test/factories/file-factories.ts';
 import { createTestImage } from '../../../test/create-test-image.ts';
+import { createDocument, listDocuments, listStoredKeys } from '../../../test/factories/file-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
