@@ -12,5 +12,6 @@ const dependencies = createProductionDependencies(readEnvironment(configSchema),
 const worker = createWorker(dependencies);
 
 await waitForShutdownSignal();
+dependencies.logger.info('shutting down; waiting for the jobs in progress');
 await worker.stop();
 await closeDependencies(dependencies);

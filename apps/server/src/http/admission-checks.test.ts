@@ -24,8 +24,8 @@ it('returns 503 with Retry-After while the connection queue is full', async () =
   expect(response.headers.get('retry-after')).toBe('1');
 });
 
-it('stays live while the connection queue is full', async () => {
+it.each(['/health/live', '/health/ready'])('answers %s while the connection queue is full', async (path) => {
   server.connectionQueue.length = 200;
 
-  expect((await server.createClient().get('/health/live')).status).toBe(200);
+  expect((await server.createClient().get(path)).status).toBe(200);
 });

@@ -9,7 +9,9 @@ const MAX_CONNECTION_QUEUE_LENGTH = 200;
 const VERSION_COLLATOR = new Intl.Collator('en', { numeric: true });
 
 function findAdmissionError(request: FastifyRequest, { config, connectionQueue }: Dependencies): ApiError | undefined {
-  if (connectionQueue.length >= MAX_CONNECTION_QUEUE_LENGTH && request.routeOptions.url !== '/health/live') {
+  // A refused health check would make the load balancer move this load to the other processes.
+  const isHealthCheck = request.routeOptions.url?.startsWith('/health/');
+  if (connectionQueue.length >= MAX_CONNECTION_QUEUE_LENGTH && !isHealthCheck) {
     return new ApiError('server_overloaded', `${connectionQueue.length} queries are waiting for a connection`, {
       retryAfterSeconds: 1,
     });
