@@ -20,11 +20,8 @@ export function createBrowserFilePicker(): FilePicker {
   };
 }
 
-async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
-  const response = await fetch(url, { headers });
-  if (!response.ok) {
-    throw new Error(`the download failed with status ${response.status}`);
-  }
+async function readBlob(fileUri: string): Promise<Blob> {
+  const response = await fetch(fileUri);
   return response.blob();
 }
 
@@ -40,11 +37,11 @@ export function createBrowserDeviceFiles(): DeviceFiles {
       for (const [name, value] of Object.entries(fields)) {
         body.append(name, value);
       }
-      body.append('file', await fetchBlob(fileUri));
+      body.append('file', await readBlob(fileUri));
       const response = await fetch(url, { method, headers, body, signal });
       return { status: response.status, body: await response.text() };
     },
-    downloadFile: async ({ url, headers }) => URL.createObjectURL(await fetchBlob(url, headers)),
+    saveResponse: async (response) => URL.createObjectURL(await response.blob()),
     printPdf() {
       const content = createSamplePdf('The browser preview cannot print to a file.');
       return Promise.resolve(URL.createObjectURL(new Blob([content], { type: 'application/pdf' })));

@@ -50,13 +50,15 @@ export function createTestDevice(server, { languageTag = 'en-GB' } = {}) {
     requests: [],
     /** Maps a request to a function that replaces it once. The function receives one that sends the real request. */
     interceptors: new Map(),
+    /** Each request is recorded at once, and sent when this resolves. */
+    waitBeforeRequest: () => Promise.resolve(),
 
     fetch(url, options) {
       if (!device.network.isOnline) {
         return Promise.reject(new Error('the device is offline'));
       }
       const request = `${options.method} ${url.slice(server.url.length)}`;
-      const sendRequest = () => nodeRuntime.fetch(url, options);
+      const sendRequest = () => device.waitBeforeRequest().then(() => nodeRuntime.fetch(url, options));
       const interceptor = device.interceptors.get(request);
       device.requests.push(request);
       device.interceptors.delete(request);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createSamplePdf } from '@fach/fakes/phone/create-sample-pdf';
 import { createUploadBody } from '@fach/server/test/factories/file-factories';
 
-/** The file ports of one simulated phone. Files are in memory, and transfers go through `fetch`. */
+/** The file ports of one simulated phone. Files are in memory, and uploads go through `fetch`. */
 export function createTestFiles(fetch) {
   const contentsByUri = new Map();
   const pickFile = jest.fn(() => Promise.resolve('cancelled'));
@@ -36,13 +36,7 @@ export function createTestFiles(fetch) {
         });
         return { status: response.status, body: await response.text() };
       }),
-      async downloadFile({ url, fileName, headers }) {
-        const response = await fetch(url, { method: 'GET', headers });
-        if (!response.ok) {
-          throw new Error(`the download failed with status ${response.status}`);
-        }
-        return writeFile(fileName, await response.bytes());
-      },
+      saveResponse: async (response, fileName) => writeFile(fileName, await response.bytes()),
       printPdf: jest.fn((_html, fileName) => Promise.resolve(writeFile(fileName, createSamplePdf()))),
       openFile: jest.fn(() => Promise.resolve()),
       shareFile: jest.fn(() => Promise.resolve()),

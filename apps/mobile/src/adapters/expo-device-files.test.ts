@@ -14,7 +14,7 @@ jest.mock('expo-file-system', () => {
     }
     create() {}
   }
-  for (const methodName of ['canPreview', 'move', 'preview', 'upload']) {
+  for (const methodName of ['canPreview', 'move', 'preview', 'upload', 'writableStream']) {
     MockEntry.prototype[methodName] = jest.fn();
   }
   return { Directory: MockEntry, File: MockEntry, Paths: { cache: 'file:///cache' }, UploadType: { MULTIPART: 1 } };
@@ -42,6 +42,22 @@ it('moves the printed file to the requested name', async () => {
 
   expect(fileUri).toMatch(/\/CV Marek Sowa\.pdf$/);
   expect(File.prototype.move).toHaveBeenCalledWith({ uri: fileUri });
+});
+
+it('replaces the characters of a file name that Android rejects in a URI', async () => {
+  const fileUri = await deviceFiles.printPdf('<p>CV</p>', 'CV Marek [TIG].pdf');
+
+  expect(fileUri).toMatch(/\/CV Marek _TIG_\.pdf$/);
+});
+
+it('streams a response into the file', async () => {
+  const fileStream = Symbol('fileStream');
+  const response = { body: { pipeTo: jest.fn() } };
+  File.prototype.writableStream.mockReturnValue(fileStream);
+
+  await deviceFiles.saveResponse(response, 'scan.pdf');
+
+  expect(response.body.pipeTo).toHaveBeenCalledWith(fileStream);
 });
 
 it('uploads the fields in a multipart body', async () => {

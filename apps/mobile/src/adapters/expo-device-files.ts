@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
 import type { DeviceFiles } from '../ports/device-files.ts';
 
 const CACHE_DIRECTORY_NAME = 'account-files';
-/** Enough for an account's export over a slow connection. */
-const DOWNLOAD_TIMEOUT_MS = 15 * 60 * 1000;
+/** The library leaves these unencoded in a file's URI, which Android's URI parser then rejects. */
+const INVALID_URI_CHARACTER_PATTERN = /[[\]^]/g;
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 const IOS_MARGINS_POINTS = { top: 45, right: 45, bottom: 45, left: 45 };
@@ -18,7 +18,7 @@ const IOS_PAGE_STYLE = '<style>@page { margin: 0; }</style>';
 function createCacheDestination(fileName: string): File {
   const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME, randomUUID());
   directory.create({ intermediates: true });
-  return new File(directory, fileName);
+  return new File(directory, fileName.replace(INVALID_URI_CHARACTER_PATTERN, '_'));
 }
 
 export function createExpoDeviceFiles(): DeviceFiles {
@@ -36,9 +36,10 @@ export function createExpoDeviceFiles(): DeviceFiles {
         onProgress: ({ bytesSent, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),
       }),
 
-    async downloadFile({ url, fileName, headers }) {
-      const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
-      const file = await File.downloadFileAsync(url, createCacheDestination(fileName), { headers, signal });
+    async saveResponse(response, fileName) {
+      const file = createCacheDestination(fileName);
+      file.create();
+      await response.body?.pipeTo(file.writableStream());
       return file.uri;
     },
 

@@ -15,6 +15,13 @@ function toLocalDate(time: Date): string {
   return DateTime.fromJSDate(time).toISODate() ?? '';
 }
 
+/** The iOS wheels show the nearest date within the range, and report no change for it. */
+function clampDate(date: string, minDate: string | undefined, maxDate: string | undefined): string {
+  if (minDate !== undefined && date < minDate) return minDate;
+  if (maxDate !== undefined && date > maxDate) return maxDate;
+  return date;
+}
+
 export function NativeDatePicker({
   languageTag,
   value,
@@ -24,7 +31,7 @@ export function NativeDatePicker({
   onClose,
 }: DatePickerProps): ReactNode {
   const { t } = useTranslation();
-  const [time, setTime] = useState(toLocalTime(value));
+  const [time, setTime] = useState(toLocalTime(clampDate(value, minDate, maxDate)));
   const range = {
     minimumDate: minDate === undefined ? undefined : toLocalTime(minDate),
     maximumDate: maxDate === undefined ? undefined : toLocalTime(maxDate),

@@ -1,7 +1,9 @@
 import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSession } from '../features/sign-in/use-session.ts';
 import { TYPOGRAPHY, useColors } from '../ui/theme.ts';
+import { CloseModalButton } from './close-modal-button.tsx';
 import { ErrorScreen } from './error-screen.tsx';
 import { getHomeRoute } from './get-home-route.ts';
 import { getUserKind, ROUTE_GROUPS } from './route-access.ts';
@@ -14,7 +16,11 @@ const SCREEN_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   browse: WITHOUT_HEADER,
   '(tradesperson)': WITHOUT_HEADER,
   '(company)': WITHOUT_HEADER,
-  'offers/[id]/apply': { presentation: 'modal' },
+  'offers/[id]/apply': {
+    presentation: 'modal',
+    // The header of an iOS modal has no back button.
+    headerLeft: Platform.OS === 'ios' ? () => <CloseModalButton /> : undefined,
+  },
 };
 
 export function RootStack(): ReactNode {

@@ -10,17 +10,11 @@ export interface UploadRequest {
   onProgress?: (sentFraction: number) => void;
 }
 
-export interface DownloadRequest {
-  url: string;
-  fileName: string;
-  headers?: Record<string, string>;
-}
-
 export interface DeviceFiles {
   /** Resolves for every HTTP status. */
   uploadFile: (request: UploadRequest) => Promise<{ status: number; body: string }>;
-  /** Resolves to the URI of a cached file. */
-  downloadFile: (request: DownloadRequest) => Promise<string>;
+  /** Writes the body of `response` to a cached file, and resolves to its URI. */
+  saveResponse: (response: Response, fileName: string) => Promise<string>;
   /** Prints on A4, and resolves to the URI of a cached file. */
   printPdf: (html: string, fileName: string) => Promise<string>;
   openFile: (fileUri: string, mimeType: string) => Promise<void>;

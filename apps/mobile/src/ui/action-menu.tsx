@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
@@ -12,13 +13,22 @@ interface ActionMenuProps {
   children: ReactNode;
 }
 
-/** A few actions at the bottom of the screen. It is open while it is mounted. */
+/** A few actions at the bottom of the screen. It is open while it is mounted and its screen is focused. */
 export function ActionMenu({ onClose, children }: ActionMenuProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const paddingBottom = SCREEN_PADDING + useSafeAreaInsets().bottom;
+  // A native modal lies above the whole stack, and would cover the screen that a push or a link opens.
+  const isScreenFocused = useIsFocused();
   return (
-    <Modal transparent animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isScreenFocused}
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <Pressable aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]} onPress={onClose} />
       <View style={[styles.panel, { paddingBottom, backgroundColor: colors.background }]}>
         <ListCard>{children}</ListCard>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button.tsx';
 import { Row } from './layout.tsx';
 import { Footer } from './screen.tsx';
@@ -18,25 +18,40 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A full-screen modal that is open while it is mounted. Android's back button calls `onClose`. */
-export function Sheet({ title, footer, onClose, children }: SheetProps): ReactNode {
+function SheetLayout({ title, footer, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    // The keyboard covers the bottom inset.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+      <Row justify="space-between" style={[styles.header, { marginTop: insets.top }]}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      <View style={[styles.fill, !footer && { paddingBottom: insets.bottom }]}>{children}</View>
+      {footer && <Footer bottomInset={insets.bottom}>{footer}</Footer>}
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * A full-screen modal that is open while it is mounted. Android's back button calls `onClose`.
+ * Close a nested sheet before its parent: iOS dismisses one modal at a time.
+ */
+export function Sheet(props: SheetProps): ReactNode {
   const colors = useColors();
   return (
-    <Modal animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
-          <SafeAreaView style={styles.fill}>
-            <Row justify="space-between" style={styles.header}>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-            </Row>
-            <View style={styles.fill}>{children}</View>
-            {footer && <Footer>{footer}</Footer>}
-          </SafeAreaView>
-        </KeyboardAvoidingView>
+    <Modal
+      animationType="slide"
+      backdropColor={colors.background}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={props.onClose}
+    >
+      <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+        <SheetLayout {...props} />
         <ToastHost />
       </SafeAreaProvider>
     </Modal>

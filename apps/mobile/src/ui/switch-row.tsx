@@ -21,12 +21,14 @@ export function SwitchRow({ label, description, value, disabled, onChange }: Swi
         <Switch
           accessible
           aria-label={label}
+          aria-checked={value}
           value={value}
           disabled={disabled}
           onValueChange={onChange}
           hitSlop={12}
-          thumbColor={colors.surface}
-          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          thumbColor={colors.switchThumb}
+          trackColor={{ false: colors.inputBorder, true: colors.switchTrack }}
+          ios_backgroundColor={colors.inputBorder}
         />
       }
     />

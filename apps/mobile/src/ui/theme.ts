@@ -19,6 +19,8 @@ const LIGHT_COLORS = {
   dangerBackground: '#FCE8E6',
   info: '#1B4F8F',
   infoBackground: '#E3EDFA',
+  switchTrack: '#14365C',
+  switchThumb: '#FFFFFF',
 };
 
 type Colors = typeof LIGHT_COLORS;
@@ -43,6 +45,8 @@ const DARK_COLORS: Colors = {
   dangerBackground: '#3F1613',
   info: '#A3C8F7',
   infoBackground: '#152B46',
+  switchTrack: '#3F82D6',
+  switchThumb: '#FFFFFF',
 };
 
 export function useColors(): Colors {

@@ -5,7 +5,8 @@ import { setUpTestServer } from '../../test/set-up-test-server.ts';
 const server = await setUpTestServer();
 
 it.each([
-  ['gzip, br', 'gzip'],
+  ['gzip, br', 'br'],
+  ['gzip', 'gzip'],
   ['identity', null],
 ])('answers Accept-Encoding "%s" with the encoding %s', async (acceptEncoding, expectedEncoding) => {
   await createOffers(server, 5);

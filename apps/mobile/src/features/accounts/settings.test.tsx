@@ -79,6 +79,23 @@ it('shares the export as a ZIP archive', async () => {
   expect(String(readZipEntries(device.readFile(fileUri))['data.json'])).toContain(user.email);
 });
 
+it.each([
+  [429, { code: 'rate_limited', limit: 3, retryAfterSeconds: 7200 }, /limit of 3 .* 2 h/],
+  [503, { code: 'storage_unavailable' }, /Files are unavailable/],
+])('names the cause when the export fails with %i', async (status, problemFields, expectedMessage) => {
+  const { device } = await openSettings();
+  const problem = { status, title: '', detail: '', ...problemFields };
+  device.interceptors.set('GET /me/export', async () => ({
+    ok: false,
+    status,
+    text: async () => JSON.stringify(problem),
+  }));
+
+  await pressButton(/Download my data/);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
 describe('account deletion', () => {
   it('deletes the account and everything that it stored on the phone', async () => {
     const { user, device } = await openSettings();

@@ -1,5 +1,6 @@
 import type { Application, ApplicationCounts, ApplicationSummary } from '@fach/domain/applications/application-schemas';
 import type { ApplicationStatus } from '@fach/domain/applications/application-status';
+import type { Candidate } from '@fach/domain/candidates/candidate-schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { findListItem, invalidateResources } from '../../api/query-cache.ts';
 import { type PagedQuery, useApiQuery, usePagedQuery } from '../../api/use-api-query.ts';
@@ -18,6 +19,15 @@ export function useApplicationCountsQuery(offerId: string): UseQueryResult<Appli
   return useApiQuery({
     queryKey: ['applications', 'detail', 'counts', offerId],
     queryFn: () => api.get<ApplicationCounts>(`/offers/${offerId}/application-counts`),
+  });
+}
+
+/** Needs only the application's id, so it runs in parallel with the application's own request. */
+export function useApplicantProfileQuery(applicationId: string): UseQueryResult<Candidate> {
+  const { api } = useServices();
+  return useApiQuery({
+    queryKey: ['candidates', 'detail', 'application', applicationId],
+    queryFn: () => api.get<Candidate>(`/applications/${applicationId}/candidate`),
   });
 }
 

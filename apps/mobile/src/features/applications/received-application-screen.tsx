@@ -19,7 +19,7 @@ import { getThreadPath } from '../messages/message-queries.ts';
 import { RequirementsSection } from '../qualifications/requirements-section.tsx';
 import { SafetyMenu } from '../reports/safety-menu.tsx';
 import { ApplicantOverview } from './applicant-overview.tsx';
-import { useApplicationQuery } from './application-queries.ts';
+import { useApplicantProfileQuery, useApplicationQuery } from './application-queries.ts';
 import { ApplicationTimeline } from './application-timeline.tsx';
 import { CoverNoteSection } from './cover-note-section.tsx';
 import { StatusActions } from './status-actions.tsx';
@@ -50,7 +50,9 @@ function ApplicantLinks({ application }: { application: ApplicationSummary }): R
 
 export function ReceivedApplicationScreen(): ReactNode {
   const { t } = useTranslation();
-  const { query, summary } = useApplicationQuery(useIdParameter());
+  const applicationId = useIdParameter();
+  const { query, summary } = useApplicationQuery(applicationId);
+  const profileQuery = useApplicantProfileQuery(applicationId);
   const otherParty = useOtherParty(summary);
   return (
     <Screen
@@ -70,7 +72,7 @@ export function ReceivedApplicationScreen(): ReactNode {
         )}
         {query.data?.coverNote && <CoverNoteSection coverNote={query.data.coverNote} />}
         {query.data?.attachedCv && <AttachedCvRow applicationId={query.data.id} cv={query.data.attachedCv} />}
-        {summary?.candidate && <CandidateDetails candidateId={summary.candidate.id} />}
+        {summary?.candidate && <CandidateDetails query={profileQuery} />}
         <QueryView query={query}>
           {(application) => (
             <Section title={t('applications.timeline')}>

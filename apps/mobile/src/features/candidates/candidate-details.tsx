@@ -1,3 +1,5 @@
+import type { Candidate } from '@fach/domain/candidates/candidate-schemas';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-errors.ts';
@@ -9,13 +11,11 @@ import { CandidateEntriesSection } from '../entries/candidate-entries-section.ts
 import { LanguagesSection } from '../profiles/languages-section.tsx';
 import { SkillsSection } from '../profiles/skills-section.tsx';
 import { CandidateQualificationsSection } from '../qualifications/candidate-qualifications-section.tsx';
-import { useCandidateQuery } from './candidate-queries.ts';
 import { DailyLimitNotice } from './daily-limit-notice.tsx';
 
 /** The sections of a candidate's profile that follow the overview. */
-export function CandidateDetails({ candidateId }: { candidateId: string }): ReactNode {
+export function CandidateDetails({ query }: { query: UseQueryResult<Candidate> }): ReactNode {
   const { t } = useTranslation();
-  const { query } = useCandidateQuery(candidateId);
   if (!query.data && hasErrorCode(query.error, 'rate_limited')) {
     return <DailyLimitNotice error={query.error} />;
   }

@@ -44,7 +44,7 @@ export function CandidateScreen(): ReactNode {
             <CandidateOverview candidate={summary} />
           </Card>
         )}
-        <CandidateDetails candidateId={candidateId} />
+        <CandidateDetails query={query} />
       </ScrollContent>
     </Screen>
   );

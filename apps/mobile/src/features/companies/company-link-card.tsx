@@ -1,3 +1,4 @@
+import type { ResponseStatistics } from '@fach/domain/applications/response-statistics';
 import type { CompanySummary } from '@fach/domain/companies/company-schemas';
 import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,17 +8,20 @@ import { Card } from '../../ui/card.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { CompanyHeader } from './company-header.tsx';
-import { useCompanyQuery } from './company-queries.ts';
 import { useFormatResponseTime } from './use-format-response-time.ts';
 
 // The card has no room for the rate, and "usually responds" would be untrue below this one.
 const MIN_USUAL_RESPONSE_RATE = 0.5;
 
-function ExistingCompanyCard({ company }: { company: CompanySummary }): ReactNode {
+interface CompanyLinkCardProps {
+  company: CompanySummary;
+  statistics: ResponseStatistics | null;
+}
+
+function ExistingCompanyCard({ company, statistics }: CompanyLinkCardProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const formatResponseTime = useFormatResponseTime();
-  const statistics = useCompanyQuery(company.id).data?.responseStatistics;
   const responseHours =
     statistics && statistics.responseRate >= MIN_USUAL_RESPONSE_RATE ? statistics.medianResponseHours : null;
 
@@ -37,12 +41,12 @@ function ExistingCompanyCard({ company }: { company: CompanySummary }): ReactNod
 }
 
 /** Opens the company's page. A deleted company has none. */
-export function CompanyLinkCard({ company }: { company: CompanySummary }): ReactNode {
+export function CompanyLinkCard({ company, statistics }: CompanyLinkCardProps): ReactNode {
   return company.name === null ? (
     <Card>
       <CompanyHeader company={company} />
     </Card>
   ) : (
-    <ExistingCompanyCard company={company} />
+    <ExistingCompanyCard company={company} statistics={statistics} />
   );
 }

@@ -1,5 +1,6 @@
 import type { CompanyProfile } from '@fach/domain/companies/company-schemas';
 import { formatLocation } from '@fach/domain/regions/regions';
+import type { Verification } from '@fach/domain/verifications/verification-schemas';
 import { useRouter } from 'expo-router';
 import Hash from 'lucide-react-native/icons/hash';
 import Mail from 'lucide-react-native/icons/mail';
@@ -18,12 +19,18 @@ import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SettingsButton } from '../accounts/settings-button.tsx';
 import { LogoRow } from '../logos/logo-row.tsx';
+import { useVerificationQuery } from '../verifications/verification-queries.ts';
 import { VerificationRow } from '../verifications/verification-row.tsx';
 import { CompanyHeader } from './company-header.tsx';
 import { useCompanyProfileQuery } from './company-queries.ts';
 import { CompanySetupPrompt } from './company-setup-prompt.tsx';
 
-function CompanyProfileCards({ profile }: { profile: CompanyProfile }): ReactNode {
+interface CompanyProfileCardsProps {
+  profile: CompanyProfile;
+  verification: Verification | undefined;
+}
+
+function CompanyProfileCards({ profile, verification }: CompanyProfileCardsProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const router = useRouter();
@@ -45,7 +52,7 @@ function CompanyProfileCards({ profile }: { profile: CompanyProfile }): ReactNod
       </Card>
       <ListCard>
         <LogoRow company={profile} />
-        <VerificationRow />
+        <VerificationRow status={verification?.status} />
       </ListCard>
       <ListCard>
         <ListRow icon={Mail} title={profile.contactEmail} subtitle={t('companies.fields.contactEmail')} />
@@ -61,11 +68,18 @@ function CompanyProfileCards({ profile }: { profile: CompanyProfile }): ReactNod
 export function CompanyProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const profileQuery = useCompanyProfileQuery();
+  const verificationQuery = useVerificationQuery();
   return (
     <TabScreen title={t('common.tabs.company')} actions={<SettingsButton />}>
-      <ScrollContent onRefresh={profileQuery.refetch}>
+      <ScrollContent onRefresh={() => Promise.all([profileQuery.refetch(), verificationQuery.refetch()])}>
         <QueryView query={profileQuery}>
-          {(profile) => (profile ? <CompanyProfileCards profile={profile} /> : <CompanySetupPrompt />)}
+          {(profile) =>
+            profile ? (
+              <CompanyProfileCards profile={profile} verification={verificationQuery.data} />
+            ) : (
+              <CompanySetupPrompt />
+            )
+          }
         </QueryView>
       </ScrollContent>
     </TabScreen>

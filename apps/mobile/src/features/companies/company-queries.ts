@@ -16,6 +16,15 @@ export function useCompanyQuery(companyId: string): UseQueryResult<Company> {
   });
 }
 
+/** Needs only the offer's id, so it runs in parallel with the offer's own request. */
+export function useOfferCompanyQuery(offerId: string): UseQueryResult<Company> {
+  const { api } = useServices();
+  return useApiQuery({
+    queryKey: ['companies', 'detail', 'offer', offerId],
+    queryFn: () => api.get<Company>(`/offers/${offerId}/company`),
+  });
+}
+
 /** The data is `null` until the company has saved its profile. */
 export function useCompanyProfileQuery(): UseQueryResult<CompanyProfile | null> {
   const { api } = useServices();

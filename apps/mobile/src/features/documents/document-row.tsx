@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { useNow } from '../../ui/use-now.ts';
 import { FileRow } from '../files/file-row.tsx';
 
 interface DocumentRowProps {
@@ -16,6 +17,7 @@ interface DocumentRowProps {
 
 export function DocumentRow({ document, action, children }: DocumentRowProps): ReactNode {
   const { t } = useTranslation();
+  const now = useNow();
   const locale = useLocale();
   const { id, title, validUntil, thumbnailUrl } = document;
   const kind = t(`documents.kinds.${document.kind}`);
@@ -28,9 +30,7 @@ export function DocumentRow({ document, action, children }: DocumentRowProps): R
       thumbnail={thumbnailUrl ? { uri: thumbnailUrl, cacheKey: id } : undefined}
       action={action}
     >
-      {validUntil !== null && validUntil < getToday(new Date()) && (
-        <Badge tone="danger" label={t('documents.expired')} />
-      )}
+      {validUntil !== null && validUntil < getToday(now) && <Badge tone="danger" label={t('documents.expired')} />}
       {children}
     </FileRow>
   );

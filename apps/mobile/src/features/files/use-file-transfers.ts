@@ -1,8 +1,17 @@
-import { NetworkError } from '../../api/api-errors.ts';
+import { NetworkError, parseApiError } from '../../api/api-errors.ts';
 import { UploadCancelledError } from '../../api/upload-cancelled-error.ts';
 import { useDependencies } from '../../ports/dependencies.ts';
-import type { DownloadRequest, UploadRequest } from '../../ports/device-files.ts';
+import type { UploadRequest } from '../../ports/device-files.ts';
 import { useServices } from '../../services/services.ts';
+
+/** Enough for an account's export over a slow connection. */
+const DOWNLOAD_TIMEOUT_MS = 15 * 60 * 1000;
+
+interface DownloadRequest {
+  url: string;
+  fileName: string;
+  headers?: Record<string, string>;
+}
 
 interface FileTransfers {
   uploadFile: <Result>(path: string, request: Omit<UploadRequest, 'url' | 'headers'>) => Promise<Result>;
@@ -10,9 +19,13 @@ interface FileTransfers {
   downloadFile: (request: DownloadRequest) => Promise<string>;
 }
 
+function throwNetworkError(cause: unknown): never {
+  throw new NetworkError('the download did not complete', { cause });
+}
+
 /** Transfers that fail with the errors of the API client, which `getErrorMessage` translates. */
 export function useFileTransfers(): FileTransfers {
-  const { deviceFiles } = useDependencies();
+  const { deviceFiles, fetch } = useDependencies();
   const { api } = useServices();
 
   function uploadFile<Result>(path: string, request: Omit<UploadRequest, 'url' | 'headers'>): Promise<Result> {
@@ -23,10 +36,14 @@ export function useFileTransfers(): FileTransfers {
       });
   }
 
-  function downloadFile(request: DownloadRequest): Promise<string> {
-    return deviceFiles.downloadFile(request).catch((cause: unknown) => {
-      throw new NetworkError('the download did not complete', { cause });
-    });
+  // The download function of expo-file-system discards the body of an error response, which names the cause.
+  async function downloadFile({ url, fileName, headers }: DownloadRequest): Promise<string> {
+    const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
+    const response = await fetch(url, { method: 'GET', headers, signal }).catch(throwNetworkError);
+    if (!response.ok) {
+      throw parseApiError(response.status, await response.text().catch(throwNetworkError));
+    }
+    return deviceFiles.saveResponse(response, fileName).catch(throwNetworkError);
   }
 
   return { uploadFile, downloadFile };

@@ -7,6 +7,7 @@ import {
   type TemplateOption,
 } from '@fach/domain/messages/message-templates';
 import type { PagedQuery } from '../../api/use-api-query.ts';
+import { useNow } from '../../ui/use-now.ts';
 import { useSession } from '../sign-in/use-session.ts';
 import { useMessagesQuery, useReadMarker } from './message-queries.ts';
 import { type Outbox, type OutboxItem, useOutbox } from './use-outbox.ts';
@@ -23,17 +24,21 @@ export interface Thread {
   outbox: Outbox;
 }
 
-function listAvailableReplies(message: MessageContent, laterMessages: MessageContent[]): TemplateOption[] {
+function listAvailableReplies(
+  message: MessageContent,
+  laterMessages: MessageContent[],
+  today: string,
+): TemplateOption[] {
   if (!message.template || laterMessages.some((later) => later.template && isResolvedBy(message, later))) {
     return [];
   }
-  const today = getToday(new Date());
   return listReplyOptions(message).filter((option) => !hasPastDate(option, today));
 }
 
 /** Keeps a thread current and marks it as read. `threadStatus` is undefined until the application has loaded. */
 export function useThread(applicationId: string, threadStatus: ThreadStatus | undefined): Thread {
   const userId = useSession()?.user.id;
+  const today = getToday(useNow());
   const isOpen = threadStatus === 'open';
   const query = useMessagesQuery(applicationId, isOpen);
   const messages = query.data ?? [];
@@ -45,7 +50,11 @@ export function useThread(applicationId: string, threadStatus: ThreadStatus | un
       return { state: 'sent', message };
     }
     const laterMessages = [...outbox.items.map((item) => item.message), ...messages.slice(0, index)];
-    return { state: 'received', message, replyOptions: isOpen ? listAvailableReplies(message, laterMessages) : [] };
+    return {
+      state: 'received',
+      message,
+      replyOptions: isOpen ? listAvailableReplies(message, laterMessages, today) : [],
+    };
   });
   return { query, items: [...outbox.items, ...storedItems], outbox };
 }

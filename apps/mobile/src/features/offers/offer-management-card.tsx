@@ -7,6 +7,7 @@ import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { useNow } from '../../ui/use-now.ts';
 import { CloseOfferSheet } from './close-offer-sheet.tsx';
 import { ExtendOfferButton } from './extend-offer-button.tsx';
 import { type PartialOffer, useOfferActionMutation } from './offer-queries.ts';
@@ -14,6 +15,7 @@ import { OfferStatusBadge } from './offer-status-badge.tsx';
 
 export function OfferManagementCard({ offer }: { offer: PartialOffer }): ReactNode {
   const { t } = useTranslation();
+  const now = useNow();
   const router = useRouter();
   const showError = useShowError();
   const offerAction = useOfferActionMutation(offer.id);
@@ -27,7 +29,7 @@ export function OfferManagementCard({ offer }: { offer: PartialOffer }): ReactNo
       <Row>
         <OfferStatusBadge offer={offer} />
       </Row>
-      {isExpiringSoon(offer, new Date()) && <ExtendOfferButton offerId={offer.id} />}
+      {isExpiringSoon(offer, now) && <ExtendOfferButton offerId={offer.id} />}
       <Row isWrapping style={{ rowGap: 0, marginVertical: -4 }}>
         <Chip label={t('applications.viewOffer')} onPress={() => router.navigate(`/offers/${offer.id}`)} />
         <Chip label={t('common.edit')} requiresConnection onPress={() => router.navigate(`/offers/${offer.id}/edit`)} />

@@ -1,3 +1,4 @@
+import type { ResponseStatistics } from '@fach/domain/applications/response-statistics';
 import { formatLocation } from '@fach/domain/regions/regions';
 import { getTradeLabel } from '@fach/domain/trades/trades';
 import type { ReactNode } from 'react';
@@ -12,8 +13,14 @@ import { RequirementsSection } from '../qualifications/requirements-section.tsx'
 import type { PartialOffer } from './offer-queries.ts';
 import { OfferTermsCard } from './offer-terms-card.tsx';
 
+interface OfferOverviewProps {
+  offer: PartialOffer;
+  responseStatistics: ResponseStatistics | null;
+  distanceKm?: number;
+}
+
 /** The top of the offer detail. It renders from a list's summary, and adds the other facts once they have loaded. */
-export function OfferOverview({ offer, distanceKm }: { offer: PartialOffer; distanceKm?: number }): ReactNode {
+export function OfferOverview({ offer, responseStatistics, distanceKm }: OfferOverviewProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const { requirementMatch, requiredQualifications = [], requiredLanguages = [] } = offer;
@@ -35,7 +42,7 @@ export function OfferOverview({ offer, distanceKm }: { offer: PartialOffer; dist
       ) : (
         <RequirementListSection offer={{ requiredQualifications, requiredLanguages }} />
       )}
-      <CompanyLinkCard company={offer.company} />
+      <CompanyLinkCard company={offer.company} statistics={responseStatistics} />
     </>
   );
 }

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ApplyButton } from '../applications/apply-button.tsx';
+import { useOfferCompanyQuery } from '../companies/company-queries.ts';
 import { SafetyMenu } from '../reports/safety-menu.tsx';
 import { SaveOfferButton } from '../saved-offers/save-offer-button.tsx';
 import { useSession } from '../sign-in/use-session.ts';
@@ -46,7 +47,9 @@ function FooterActions({ offer }: { offer: PartialOffer }): ReactNode {
 export function OfferScreen(): ReactNode {
   const { t } = useTranslation();
   const formatAge = useFormatAge();
-  const { query, summary } = useOfferQuery(useIdParameter());
+  const offerId = useIdParameter();
+  const { query, summary } = useOfferQuery(offerId);
+  const responseStatistics = useOfferCompanyQuery(offerId).data?.responseStatistics ?? null;
   const distanceKm = distanceParameterSchema.parse(useLocalSearchParams().distanceKm);
   const isCompany = useSession()?.user.role === 'company';
 
@@ -57,7 +60,7 @@ export function OfferScreen(): ReactNode {
       footer={summary && !isCompany && <FooterActions offer={summary} />}
     >
       <ScrollContent onRefresh={query.refetch}>
-        {summary && <OfferOverview offer={summary} distanceKm={distanceKm} />}
+        {summary && <OfferOverview offer={summary} responseStatistics={responseStatistics} distanceKm={distanceKm} />}
         <QueryView query={query}>
           {(offer) => (
             <>

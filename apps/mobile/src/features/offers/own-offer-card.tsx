@@ -8,17 +8,19 @@ import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useNow } from '../../ui/use-now.ts';
 import { ExtendOfferButton } from './extend-offer-button.tsx';
 import { OfferLocationRow } from './offer-location-row.tsx';
 import { OfferStatusBadge } from './offer-status-badge.tsx';
 
 export function OwnOfferCard({ offer }: { offer: OwnOfferSummary }): ReactNode {
   const { t } = useTranslation();
+  const now = useNow();
   const router = useRouter();
   return (
     <Card
       onPress={() => router.navigate(`/offers/${offer.id}/manage`)}
-      footer={isExpiringSoon(offer, new Date()) && <ExtendOfferButton key={offer.id} offerId={offer.id} />}
+      footer={isExpiringSoon(offer, now) && <ExtendOfferButton key={offer.id} offerId={offer.id} />}
     >
       <Column gap={4}>
         <Text variant="heading">{offer.title}</Text>

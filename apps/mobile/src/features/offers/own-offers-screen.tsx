@@ -9,6 +9,7 @@ import { Chip, ChipBar } from '../../ui/chip.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { TabScreen } from '../../ui/screen.tsx';
+import { useCompanyProfileQuery } from '../companies/company-queries.ts';
 import { NotificationBell } from '../notifications/notification-bell.tsx';
 import { useOwnOffersQuery } from './offer-queries.ts';
 import { OwnOfferCard } from './own-offer-card.tsx';
@@ -18,6 +19,8 @@ export function OwnOffersScreen(): ReactNode {
   const router = useRouter();
   const selectedStatus = offerStatusSchema.catch('open').parse(useLocalSearchParams().status);
   const offersQuery = useOwnOffersQuery(selectedStatus);
+  // The new-offer form takes its initial values from the profile, and opens at once if that is cached.
+  useCompanyProfileQuery();
 
   return (
     <TabScreen

@@ -6,11 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/badge.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { useNow } from '../../ui/use-now.ts';
 import { RowDetails } from './row-details.tsx';
 
 function ExpiryBadge({ validUntil }: { validUntil: string }): ReactNode {
   const { t } = useTranslation();
-  const dayCount = countDaysBetween(getToday(new Date()), validUntil);
+  const now = useNow();
+  const dayCount = countDaysBetween(getToday(now), validUntil);
   if (dayCount > FIRST_EXPIRY_NOTICE_DAYS) return null;
   if (dayCount > 0) return <Badge tone="warning" label={t('qualifications.daysLeft', { count: dayCount })} />;
   if (dayCount === 0) return <Badge tone="warning" label={t('qualifications.lastDay')} />;

@@ -1,14 +1,14 @@
+import type { Verification } from '@fach/domain/verifications/verification-schemas';
 import { useRouter } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/list-row.tsx';
-import { useVerificationQuery } from './verification-queries.ts';
 
-export function VerificationRow(): ReactNode {
+/** `status` is undefined while it is loading. */
+export function VerificationRow({ status }: { status: Verification['status'] | undefined }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const status = useVerificationQuery().data?.status;
   return (
     <ListRow
       icon={BadgeCheck}

@@ -9,6 +9,7 @@ import {
   noteInputSchema,
   statusUpdateSchema,
 } from '@fach/domain/applications/application-schemas';
+import { candidateSchema } from '@fach/domain/candidates/candidate-schemas';
 import { idParamsSchema } from '@fach/domain/ids/id-schemas';
 import { createPageSchema } from '@fach/domain/pagination/page-schemas';
 import type { Dependencies } from '../../dependencies.ts';
@@ -18,6 +19,7 @@ import { requireOwnOffer } from '../offers/offer-queries.ts';
 import { countApplicationsByStatus, getApplication, listApplications, saveCompanyNote } from './application-queries.ts';
 import { changeApplicationStatus, changeApplicationStatuses } from './change-application-status.ts';
 import { markApplicationOpened } from './mark-application-opened.ts';
+import { openApplicant } from './open-applicant.ts';
 import { submitApplication } from './submit-application.ts';
 
 const applicationPageSchema = createPageSchema(applicationSummarySchema);
@@ -76,6 +78,12 @@ export function registerApplicationRoutes(server: ApiServer, dependencies: Depen
       await markApplicationOpened(dependencies, user, request.params.id);
       return getApplication(dependencies, user, request.params.id);
     },
+  });
+
+  server.get('/applications/:id/candidate', {
+    config: { access: 'company' },
+    schema: { params: idParamsSchema, response: { 200: candidateSchema } },
+    handler: (request) => openApplicant(dependencies, getUser(request).id, request.params.id),
   });
 
   server.patch('/applications/:id', {

@@ -1,3 +1,4 @@
+import { companySchema } from '@fach/domain/companies/company-schemas';
 import { idParamsSchema } from '@fach/domain/ids/id-schemas';
 import {
   closeOptionsSchema,
@@ -14,6 +15,7 @@ import { getUser } from '../../http/authentication.ts';
 import { closeOffer } from './close-offer.ts';
 import { editOffer } from './edit-offer.ts';
 import { extendOffer } from './extend-offer.ts';
+import { getOfferCompany } from './get-offer-company.ts';
 import { getOffer, listOwnOffers } from './offer-queries.ts';
 import { publishOffer } from './publish-offer.ts';
 import { reopenOffer } from './reopen-offer.ts';
@@ -32,6 +34,12 @@ export function registerOfferRoutes(server: ApiServer, dependencies: Dependencie
     config: { access: 'optional' },
     schema: { params: idParamsSchema, response: { 200: offerSchema } },
     handler: (request) => getOffer(dependencies, request.user, request.params.id),
+  });
+
+  server.get('/offers/:id/company', {
+    config: { access: 'optional' },
+    schema: { params: idParamsSchema, response: { 200: companySchema } },
+    handler: (request) => getOfferCompany(dependencies, request.user, request.params.id),
   });
 
   server.put('/offers/:id', {
