@@ -12,7 +12,6 @@ import type { LocalityTables } from '../features/localities/locality-tables.ts';
 import type { MessageTables } from '../features/messages/message-tables.ts';
 import type { ModerationTables } from '../features/moderation/moderation-tables.ts';
 import type { NotificationTables } from '../features/notifications/notification-tables.ts';
-import type { OfferSearchTables } from '../features/offer-search/offer-search-tables.ts';
 import type { OfferTables } from '../features/offers/offer-tables.ts';
 import type { ProfileViewTables } from '../features/profile-views/profile-view-tables.ts';
 import type { ProfileTables } from '../features/profiles/profile-tables.ts';
@@ -41,7 +40,6 @@ export interface Tables
     MessageTables,
     ModerationTables,
     NotificationTables,
-    OfferSearchTables,
     OfferTables,
     ProfileTables,
     ProfileViewTables,

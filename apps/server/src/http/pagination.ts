@@ -27,10 +27,26 @@ export function toPage<Row>(rows: Row[], getSortKey: (row: Row) => SortKey): Pag
   return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? encodeCursor(getSortKey(lastItem)) : null };
 }
 
+type SortColumns<Column> = [timestamp: Column, id: Column];
+
 interface PageOptions<Column, Row> {
   cursor: string | undefined;
-  sortColumns: [timestamp: Column, id: Column];
+  sortColumns: SortColumns<Column>;
   getSortKey: (row: Row) => SortKey;
+}
+
+/** Selects the rows for `toPage`, newest first, after `lastSortKey`. */
+export function selectPage<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  [timestampColumn, idColumn]: SortColumns<StringReference<Tables, Table>>,
+  lastSortKey: SortKey | undefined,
+): SelectQueryBuilder<Tables, Table, Row> {
+  const sortKey = sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)})`;
+  const remainingRows = lastSortKey ? query.where(sortKey, '<', sql`(${sql.join(lastSortKey)})`) : query;
+  return remainingRows
+    .orderBy(timestampColumn, 'desc')
+    .orderBy(idColumn, 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1));
 }
 
 /** Returns one page of `query`, newest first. The cursor holds the last sort key, so inserts shift no page boundary. */
@@ -38,16 +54,6 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   { cursor, sortColumns, getSortKey }: PageOptions<StringReference<Tables, Table>, Row>,
 ): Promise<Page<Row>> {
-  const [timestampColumn, idColumn] = sortColumns;
-  let pageQuery = query
-    .orderBy(timestampColumn, 'desc')
-    .orderBy(idColumn, 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1));
-  if (cursor !== undefined) {
-    const [timestamp, id] = decodeCursor(cursor);
-    pageQuery = pageQuery.where(
-      sql<boolean>`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) < (${timestamp}, ${id})`,
-    );
-  }
+  const pageQuery = selectPage(query, sortColumns, cursor === undefined ? undefined : decodeCursor(cursor));
   return toPage<Row>(await pageQuery.execute(), getSortKey);
 }

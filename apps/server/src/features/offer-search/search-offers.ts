@@ -1,13 +1,13 @@
 import type { OfferSearchQuery } from '@fach/domain/offer-search/offer-filters';
 import type { OfferSummary } from '@fach/domain/offers/offer-schemas';
 import type { Page } from '@fach/domain/pagination/page-schemas';
-import { type Expression, type InferResult, sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { QueryContext } from '../../dependencies.ts';
 import { fetchPage } from '../../http/pagination.ts';
-import type { Viewer } from '../accounts/viewer.ts';
 import { selectDistanceKm } from '../localities/locality-distance.ts';
-import { addRequirementMatches } from '../offers/add-requirement-matches.ts';
-import { selectOfferSummaries } from '../offers/offer-queries.ts';
+import { addRequirementMatches, type OfferViewer } from '../offers/add-requirement-matches.ts';
+import { type OfferSummaryRow, selectOfferSummaries } from '../offers/offer-queries.ts';
+import { isIndexRange, listNewestOffers } from './list-newest-offers.ts';
 import {
   buildMatchCondition,
   exceedsScanLimit,
@@ -16,26 +16,24 @@ import {
   selectIndexRange,
 } from './match-queries.ts';
 
-type SummaryPage = Page<InferResult<ReturnType<typeof selectOfferSummaries>>[number]>;
-
 /**
  * Scans the newest offers first, which fills a page if matches are common. Otherwise matches are rare, and the
  * indexes find all of them quickly. The planner's estimates cannot tell the two cases apart.
  */
 async function fetchMatchingOffers(
   context: QueryContext,
-  viewer: Viewer | null,
+  viewer: OfferViewer | null,
   query: OfferSearchQuery,
-): Promise<SummaryPage> {
+): Promise<Page<OfferSummaryRow>> {
   const { database } = context;
   const { localityId, cursor } = query;
   const distanceKm = localityId === undefined ? undefined : selectDistanceKm(sql.ref('offers.localityId'), localityId);
 
-  function fetchSummaries(matches: Expression<object>): Promise<SummaryPage> {
+  function fetchSummaries(matches: Expression<object>): Promise<Page<OfferSummaryRow>> {
     // Within this statement, the name `offers` refers to `matches`.
     const summaries = database
       .with('offers', () => matches)
-      .selectFrom(selectOfferSummaries(context, viewer, distanceKm).as('summaries'))
+      .selectFrom(selectOfferSummaries(context, viewer?.id, distanceKm).as('summaries'))
       .selectAll();
     return fetchPage(summaries, {
       cursor,
@@ -53,8 +51,11 @@ async function fetchMatchingOffers(
 
 export async function searchOffers(
   context: QueryContext,
-  viewer: Viewer | null,
+  viewer: OfferViewer | null,
   query: OfferSearchQuery,
 ): Promise<Page<OfferSummary>> {
-  return addRequirementMatches(context, viewer, await fetchMatchingOffers(context, viewer, query));
+  const page = isIndexRange(query)
+    ? await listNewestOffers(context, viewer?.id, query)
+    : await fetchMatchingOffers(context, viewer, query);
+  return addRequirementMatches(context, viewer, page);
 }

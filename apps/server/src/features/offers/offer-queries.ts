@@ -7,21 +7,27 @@ import type { Tables } from '../../database/tables.ts';
 import type { QueryContext } from '../../dependencies.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
-import type { Viewer } from '../accounts/viewer.ts';
 import { selectCompanySummary } from '../companies/company-queries.ts';
 import { isOfferSaved } from '../saved-offers/is-offer-saved.ts';
-import { addRequirementMatches, createRequirementMatcher, type OfferRequirements } from './add-requirement-matches.ts';
+import {
+  addRequirementMatches,
+  createRequirementMatcher,
+  type OfferRequirements,
+  type OfferViewer,
+} from './add-requirement-matches.ts';
 import { canViewOffer } from './can-view-offer.ts';
 
+export type OfferSummaryRow = Omit<OfferSummary, 'requirementMatch'> & OfferRequirements;
+
 /**
- * Selects the open and closed offers that `viewer` may see; `viewer` is null for a visitor.
+ * Selects the open and closed offers that `viewerId` may see; it is undefined for a visitor.
  * `addRequirementMatches` completes the rows.
  */
 export function selectOfferSummaries(
   context: QueryContext,
-  viewer: Viewer | null,
+  viewerId: string | undefined,
   distanceKm: Expression<number | null> = sql.lit(null),
-): SelectQueryBuilder<Tables, 'offers', Omit<OfferSummary, 'requirementMatch'> & OfferRequirements> {
+): SelectQueryBuilder<Tables, 'offers', OfferSummaryRow> {
   return context.database
     .selectFrom('offers')
     .select([
@@ -39,35 +45,35 @@ export function selectOfferSummaries(
       'offers.status',
       'offers.publishedAt',
       selectCompanySummary(context, sql.ref('offers.companyId')).as('company'),
-      isOfferSaved(viewer).as('isSaved'),
+      isOfferSaved(viewerId).as('isSaved'),
       sql<number | null>`${distanceKm}`.as('distanceKm'),
     ])
-    .where(canViewOffer(viewer?.id));
+    .where(canViewOffer(viewerId));
 }
 
-export async function getOffer(context: QueryContext, viewer: Viewer | null, offerId: string): Promise<Offer> {
+export async function getOffer(context: QueryContext, viewer: OfferViewer | null, offerId: string): Promise<Offer> {
   const viewerApplication = context.database
     .selectFrom('applications')
     .select(['applications.id', 'applications.status'])
     .where('offerId', '=', offerId)
     .where('tradespersonId', '=', viewer?.id ?? null);
 
-  const offer = await selectOfferSummaries(context, viewer)
+  const offer = await selectOfferSummaries(context, viewer?.id)
     .select(['description', 'requirements', 'startDate', 'localityId', 'workConditions'])
     .select(['createdAt', 'updatedAt', 'closedAt', 'expiresAt', 'removedAt'])
     .select(jsonObjectFrom(viewerApplication).as('application'))
     .where('offers.id', '=', offerId)
     .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
-  const matchOffer = await createRequirementMatcher(context, viewer);
+  const matchOffer = createRequirementMatcher(context, viewer);
   return { ...offer, requirementMatch: matchOffer(offer) };
 }
 
 export async function listOwnOffers(
   context: QueryContext,
-  company: Viewer,
+  company: OfferViewer,
   { status, cursor }: OwnOfferQuery,
 ): Promise<Page<OwnOfferSummary>> {
-  let query = selectOfferSummaries(context, company)
+  let query = selectOfferSummaries(context, company.id)
     .select(['expiresAt', 'removedAt'])
     .select(sql<number>`(select count(*)::integer from applications where offer_id = offers.id)`.as('applicantCount'))
     .where('offers.companyId', '=', company.id);

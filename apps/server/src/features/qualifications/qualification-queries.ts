@@ -26,10 +26,3 @@ export function selectCredentials(tradespersonId: Expression<string> | string): 
     from tradesperson_profiles as holder where holder.user_id = ${tradespersonId}
   )`;
 }
-
-export async function findCredentials(database: Database, tradespersonId: string): Promise<Credentials | null> {
-  const { credentials } = await database
-    .selectNoFrom(selectCredentials(tradespersonId).as('credentials'))
-    .executeTakeFirstOrThrow();
-  return credentials;
-}

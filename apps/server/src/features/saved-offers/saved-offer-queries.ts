@@ -3,17 +3,16 @@ import type { SavedOffer } from '@fach/domain/saved-offers/saved-offer-schemas';
 import type { Database } from '../../database/database.ts';
 import type { QueryContext } from '../../dependencies.ts';
 import { fetchPage } from '../../http/pagination.ts';
-import type { Viewer } from '../accounts/viewer.ts';
-import { addRequirementMatches } from '../offers/add-requirement-matches.ts';
+import { addRequirementMatches, type OfferViewer } from '../offers/add-requirement-matches.ts';
 import { selectOfferSummaries } from '../offers/offer-queries.ts';
 
 /** Lists open and closed offers, the most recently saved first. */
 export async function listSavedOffers(
   context: QueryContext,
-  tradesperson: Viewer,
+  tradesperson: OfferViewer,
   cursor: string | undefined,
 ): Promise<Page<SavedOffer>> {
-  const query = selectOfferSummaries(context, tradesperson)
+  const query = selectOfferSummaries(context, tradesperson.id)
     .innerJoin('savedOffers', 'savedOffers.offerId', 'offers.id')
     .select('savedOffers.savedAt')
     .where('savedOffers.userId', '=', tradesperson.id);
