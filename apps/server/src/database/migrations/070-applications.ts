@@ -18,8 +18,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       responded_at timestamptz(3),
       unique (tradesperson_id, offer_id)
     );
-    create index applications_offer_index on applications (offer_id, created_at, id);
-    create index applications_offer_status_index on applications (offer_id, status, created_at, id);
+    -- The applicant list also filters by company_id. Without it here, the planner combines two indexes and sorts.
+    create index applications_offer_index on applications (offer_id, company_id, created_at, id);
+    create index applications_offer_status_index on applications (offer_id, status, company_id, created_at, id);
     create index applications_tradesperson_index on applications (tradesperson_id, created_at, id);
     create index applications_company_index on applications (company_id, created_at, id) include (status, responded_at);
     create index applications_access_index on applications (tradesperson_id, company_id);

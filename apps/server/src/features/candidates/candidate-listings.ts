@@ -10,9 +10,10 @@ const QUALIFICATION_TERMS = QUALIFICATION_DEFINITIONS.flatMap(({ code }) =>
 );
 
 /** Returns the term whose listings contain every match of `filters`, preferring the more selective filter. */
-export function getListingTerm({ trade, qualification, language }: CandidateFilters): string {
+export function getListingTerm({ trade, qualification, region, language }: CandidateFilters): string {
   if (trade) return `trade:${trade}`;
   if (qualification) return `qualification:${qualification}`;
+  if (region) return `region:${region}`;
   if (language) return `language:${language}`;
   return 'all';
 }
@@ -40,6 +41,7 @@ export async function indexCandidates(transaction: Database, userIds: string[]):
     select user_id, term, created_at, region, city_key, locality_id, work_countries, language_codes, qualification_codes
     from profile, lateral (
       select 'all' as term
+      union select 'region:' || region
       union select 'trade:' || unnest(trades)
       union select 'language:' || unnest(language_codes)
       union select term from unnest(${heldCodes}::text[], ${terms}::text[]) as qualification_terms (held_code, term)

@@ -19,13 +19,17 @@ export function selectNotifications(
 ): SelectQueryBuilder<Tables, 'notifications', NotificationDetails> {
   const recipientId = sql.ref<string>('notifications.userId');
   const offerId = sql<string>`coalesce(applications.offer_id, ${selectDataId('offerId')})`;
-  const candidateId = sql<string>`coalesce(applications.tradesperson_id, invitations.candidate_id)`;
+  // As joins, these two smaller tables can be hashed, which loses the index order and sorts the whole inbox.
+  const documentTitle = database.selectFrom('documents').select('title').where('id', '=', selectDataId('documentId'));
+  const invitedCandidateId = database
+    .selectFrom('invitations')
+    .select('candidateId')
+    .where('id', '=', selectDataId('invitationId'));
+  const candidateId = sql<string>`coalesce(applications.tradesperson_id, ${invitedCandidateId})`;
 
   return database
     .selectFrom('notifications')
     .leftJoin('applications', (join) => join.on('applications.id', '=', selectDataId('applicationId')))
-    .leftJoin('invitations', (join) => join.on('invitations.id', '=', selectDataId('invitationId')))
-    .leftJoin('documents', (join) => join.on('documents.id', '=', selectDataId('documentId')))
     .leftJoin('offers', (join) => join.on('offers.id', '=', offerId).on(canViewOffer(recipientId)))
     .leftJoin('companyProfiles', 'companyProfiles.userId', 'offers.companyId')
     .leftJoin('tradespersonProfiles', (join) =>
@@ -42,7 +46,7 @@ export function selectNotifications(
       'offers.title as offerTitle',
       'offers.city as offerCity',
       'offers.status as offerStatus',
-      'documents.title as documentTitle',
+      documentTitle.as('documentTitle'),
       sql<string | null>`
         case when offers.company_id = ${recipientId} then tradesperson_profiles.display_name else company_profiles.name end
       `.as('otherPartyName'),
