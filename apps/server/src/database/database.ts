@@ -25,7 +25,8 @@ function toIsoTimestamp(timestamp: string | Date): string {
 export function createDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
   const { timeoutSeconds = DEFAULT_TIMEOUT_SECONDS, connectionQueue = { length: 0 } } = options;
   const pool = postgres(databaseUrl, {
-    connection: { statement_timeout: timeoutSeconds * 1000, TimeZone: 'UTC', jit: 'off' },
+    // With the default random_page_cost, which assumes a spinning disk, some lists are sorted and not read in order.
+    connection: { statement_timeout: timeoutSeconds * 1000, TimeZone: 'UTC', jit: 'off', random_page_cost: 1.1 },
     connect_timeout: CONNECT_TIMEOUT_SECONDS,
     queue_timeout: timeoutSeconds,
     // statement_timeout needs a server that responds; these two end the wait for one that does not.
