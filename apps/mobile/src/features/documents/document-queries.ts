@@ -23,7 +23,7 @@ export function useUpdateDocumentMutation(document: Document): UseMutationResult
     mutationFn: async (input) => {
       await api.patch(`/documents/${document.id}`, input);
       if (input.requiresApplication) {
-        // The stored CV may list the title, and companies that the user has not applied to can open that CV.
+        // The server restricts a stored CV that may list the title, until a new one replaces it.
         await refreshStoredCv();
       }
     },

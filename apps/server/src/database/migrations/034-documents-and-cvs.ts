@@ -24,6 +24,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       file_key text not null unique,
       locale text not null,
       content_hash text not null,
+      requires_application boolean not null default false,
       generated_at timestamptz(3) not null
     );
   `.execute(database);

@@ -3,7 +3,7 @@ import type { Document } from '@fach/domain/documents/document-schemas';
 import type { Qualification } from '@fach/domain/qualifications/qualification-schemas';
 import type { QueryContext } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
-import { findCvFile } from '../cv/cv-queries.ts';
+import { findCandidateCv } from '../cv/cv-queries.ts';
 import { listCandidateDocuments } from '../documents/document-queries.ts';
 import { listEntries } from '../entries/entry-queries.ts';
 import { recordCandidateAccess } from '../profile-views/record-candidate-access.ts';
@@ -30,7 +30,7 @@ export async function openCandidate(context: QueryContext, companyId: string, ca
     listEntries(database, 'education', candidateId),
     listQualifications(database, candidateId),
     listCandidateDocuments(context, companyId, candidateId),
-    findCvFile(database, candidateId),
+    findCandidateCv(context, companyId, candidateId),
   ]);
   return {
     ...profile,

@@ -5,6 +5,7 @@ import { createNotFoundError } from '../../http/api-error.ts';
 import type { Viewer } from '../accounts/viewer.ts';
 import { isApplicationParty } from '../applications/application-access.ts';
 import { canViewCandidate } from '../candidates/can-view-candidate.ts';
+import { canViewFile } from '../files/can-view-file.ts';
 import { createDownloadLink } from '../files/download-links.ts';
 import { recordCandidateAccess } from '../profile-views/record-candidate-access.ts';
 
@@ -35,7 +36,7 @@ export async function createCvLink(
     .innerJoin('tradespersonProfiles', 'tradespersonProfiles.userId', 'cvFiles.userId')
     .select(['cvFiles.userId', 'displayName', 'fileKey'])
     .where('cvFiles.userId', '=', tradespersonId)
-    .$if(viewer.role === 'company', (query) => query.where(canViewCandidate(viewer.id, context.clock.getNow())))
+    .$if(viewer.role === 'company', (query) => query.where(canViewFile('cvFiles', viewer.id, context.clock.getNow())))
     .executeTakeFirstOrThrow(() => createNotFoundError('CV of user', tradespersonId));
   return issueLink(context, viewer, cv);
 }

@@ -1,14 +1,21 @@
 import type { CvFile } from '@fach/domain/cv/cv-file-schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import type { QueryContext } from '../../dependencies.ts';
 import { createFieldError } from '../../http/api-error.ts';
+import { canViewFile } from '../files/can-view-file.ts';
 
-/** Does not check access. */
-export async function findCvFile(database: Database, userId: string): Promise<CvFile | null> {
+/** Returns the candidate's stored CV if `companyId` may see it. */
+export async function findCandidateCv(
+  { database, clock }: QueryContext,
+  companyId: string,
+  candidateId: string,
+): Promise<CvFile | null> {
   const cvFile = await database
     .selectFrom('cvFiles')
     .select(['locale', 'generatedAt'])
-    .where('userId', '=', userId)
+    .where('userId', '=', candidateId)
+    .where(canViewFile('cvFiles', companyId, clock.getNow()))
     .executeTakeFirst();
   return cvFile ?? null;
 }

@@ -8,6 +8,11 @@ interface CvFileColumns {
 }
 
 export interface CvTables {
-  cvFiles: CvFileColumns & { userId: string; contentHash: string };
+  cvFiles: CvFileColumns & {
+    userId: string;
+    contentHash: string;
+    /** Whether the PDF may list the title of a document that requires an application. */
+    requiresApplication: boolean;
+  };
   attachedCvs: CvFileColumns & { applicationId: string };
 }

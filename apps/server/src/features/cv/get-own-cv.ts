@@ -39,5 +39,6 @@ export async function getOwnCv(context: QueryContext, userId: string): Promise<O
     return { content, contentHash, file: null };
   }
   const { locale, generatedAt } = storedFile;
-  return { content, contentHash, file: { locale, generatedAt, isOutdated: storedFile.contentHash !== contentHash } };
+  const isOutdated = storedFile.contentHash !== contentHash || storedFile.requiresApplication;
+  return { content, contentHash, file: { locale, generatedAt, isOutdated } };
 }

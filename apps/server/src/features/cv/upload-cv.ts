@@ -16,16 +16,20 @@ export async function uploadCv(
 ): Promise<void> {
   const { sizeBytes } = await inspectUpload(uploadPath, ['application/pdf']);
   const file = createFileFromPath(uploadPath, sizeBytes);
-  const contentHash = fields.contentHash ?? (await getOwnCv(dependencies, userId)).contentHash;
   const generatedAt = dependencies.clock.getNow();
 
   await storeUpload(dependencies, userId, [file], async (transaction) => {
     // Submitting an application locks the profile too, so it attaches either the previous CV or this one.
     await lockProfile(transaction, userId);
+    const currentCv = await getOwnCv({ ...dependencies, database: transaction }, userId);
+    const { locale, contentHash = currentCv.contentHash } = fields;
+    // Earlier content may list a document that has been restricted since.
+    const requiresApplication = contentHash !== currentCv.contentHash;
+
     await deleteCv(transaction, userId);
     await transaction
       .insertInto('cvFiles')
-      .values({ userId, fileKey: file.fileKey, locale: fields.locale, contentHash, generatedAt })
+      .values({ userId, fileKey: file.fileKey, locale, contentHash, requiresApplication, generatedAt })
       .execute();
   });
 }

@@ -3,9 +3,9 @@ import type { DownloadLink } from '@fach/domain/files/file-schemas';
 import type { QueryContext } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import type { Viewer } from '../accounts/viewer.ts';
+import { canViewFile } from '../files/can-view-file.ts';
 import { createDownloadLink } from '../files/download-links.ts';
 import { recordCandidateAccess } from '../profile-views/record-candidate-access.ts';
-import { canViewDocument } from './can-view-document.ts';
 
 export async function createDocumentLink(
   context: QueryContext,
@@ -18,7 +18,7 @@ export async function createDocumentLink(
     .select(['userId', 'title', 'fileKey', 'mimeType'])
     .where('id', '=', documentId)
     .where((builder) =>
-      isCompany ? canViewDocument(viewer.id, context.clock.getNow()) : builder('userId', '=', viewer.id),
+      isCompany ? canViewFile('documents', viewer.id, context.clock.getNow()) : builder('userId', '=', viewer.id),
     )
     .executeTakeFirstOrThrow(() => createNotFoundError('document', documentId));
   if (isCompany) {

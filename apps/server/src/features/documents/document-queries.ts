@@ -1,11 +1,11 @@
-import type { Document, DocumentUpdate } from '@fach/domain/documents/document-schemas';
+import type { Document } from '@fach/domain/documents/document-schemas';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { QueryContext } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
+import { canViewFile } from '../files/can-view-file.ts';
 import { createDownloadLink } from '../files/download-links.ts';
-import { canViewDocument } from './can-view-document.ts';
 
 type DocumentRow = Selectable<Tables['documents']>;
 
@@ -38,7 +38,7 @@ export async function listCandidateDocuments(
   candidateId: string,
 ): Promise<Document[]> {
   const rows = await selectDocuments(context.database, candidateId)
-    .where(canViewDocument(companyId, context.clock.getNow()))
+    .where(canViewFile('documents', companyId, context.clock.getNow()))
     .execute();
   return rows.map((row) => toDocument(context, row));
 }
@@ -48,20 +48,4 @@ export async function getOwnDocument(context: QueryContext, userId: string, docu
     .where('id', '=', documentId)
     .executeTakeFirstOrThrow(() => createNotFoundError('document', documentId));
   return toDocument(context, row);
-}
-
-export async function updateDocument(
-  database: Database,
-  userId: string,
-  documentId: string,
-  update: DocumentUpdate,
-): Promise<void> {
-  if (Object.keys(update).length > 0) {
-    await database
-      .updateTable('documents')
-      .set(update)
-      .where('id', '=', documentId)
-      .where('userId', '=', userId)
-      .execute();
-  }
 }

@@ -12,7 +12,8 @@ import { getUser } from '../../http/authentication.ts';
 import { MULTIPART_CONTENT_TYPES, registerUploadRoutes, uploadPathSchema } from '../files/upload-routes.ts';
 import { createDocumentLink } from './create-document-link.ts';
 import { deleteDocument } from './delete-document.ts';
-import { getOwnDocument, listOwnDocuments, updateDocument } from './document-queries.ts';
+import { getOwnDocument, listOwnDocuments } from './document-queries.ts';
+import { updateDocument } from './update-document.ts';
 import { uploadDocument } from './upload-document.ts';
 
 export function registerDocumentRoutes(server: ApiServer, dependencies: Dependencies): void {

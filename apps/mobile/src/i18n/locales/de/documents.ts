@@ -3,7 +3,7 @@ export const documents = {
   document: 'Dokument',
   add: 'Dokument hinzufügen',
   editItem: '{{title}} bearbeiten',
-  emptyTitle: 'Zeigen Sie Ihre Nachweise',
+  emptyTitle: 'Zeigen Sie Ihre Dokumente',
   emptyMessage: 'Fotografieren Sie ein Zertifikat oder fügen Sie ein PDF hinzu.',
   file: 'Datei',
   fileHint: 'PDF, JPEG oder PNG, bis {{megabytes}} MB. Laden Sie keinen Ausweis oder Pass hoch.',
@@ -24,7 +24,7 @@ export const documents = {
   uploadCancelled: 'Das Hochladen wurde abgebrochen.',
   delete: 'Dokument löschen',
   deleteTitle: 'Dokument löschen?',
-  deleteMessage: 'Die Datei wird endgültig gelöscht. Eine verknüpfte Qualifikation bleibt in Ihrem Profil.',
+  deleteMessage: 'Die Datei wird endgültig gelöscht. Ein verknüpfter Nachweis bleibt in Ihrem Profil.',
   logo: {
     add: 'Logo hinzufügen',
     change: 'Logo ändern',

@@ -28,8 +28,8 @@ export const profiles = {
       reason: 'Jedes Angebot zeigt dann, welche Anforderungen Sie erfüllen.',
     },
     documents: {
-      action: 'Nachweis fotografieren',
-      reason: 'Firmen können Ihre Nachweise lesen, ohne nachzufragen.',
+      action: 'Zertifikat fotografieren',
+      reason: 'Firmen können Ihre Dokumente lesen, ohne nachzufragen.',
     },
     languages: {
       action: 'Sprachen angeben',
