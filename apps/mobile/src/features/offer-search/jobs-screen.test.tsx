@@ -34,6 +34,19 @@ it('shows a welder in Szczecin the German offer across the border, with its dist
   });
 });
 
+it('finds an offer in Gdańsk by the search text "gdansk"', async () => {
+  await createOffer(server);
+  await createOffer(server, { ...SCHWEDT, title: 'MAG-Schweißer' });
+  await renderJobs();
+
+  await fillField(SEARCH_LABEL, 'gdansk');
+
+  await waitFor(() => {
+    expect(screen.getByText('Welder MIG/MAG')).toBeVisible();
+    expect(screen.queryAllByText('MAG-Schweißer')).toHaveLength(0);
+  });
+});
+
 describe('trades', () => {
   it("starts from the profile's trades", async () => {
     await createOffer(server, { title: 'Welding job', trade: 'welder' });

@@ -19,6 +19,7 @@ it.each([
   ['schweiss', { title: 'WIG-Schweißer' }],
   ['s', { title: 'WIG-Schweißer' }],
   ['(m/w/d)', { title: 'Helfer (m/w/d)' }],
+  ['slupsk', { city: 'Słupsk' }],
   ['kadlub', { description: 'Sekcje kadłubów.' }],
   ['vca', { requirements: 'SCC/VCA' }],
   ['stocznia', { description: 'Arbeit auf der Werft.' }],

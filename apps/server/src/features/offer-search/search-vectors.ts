@@ -92,7 +92,8 @@ function toClauseQuery({ trades, wordGroups }: SearchClause): string {
 
 /** Returns the text form of the offer's `tsvector`. */
 export function buildSearchVector(offer: IndexedOffer): string {
-  const words = splitIntoWords([offer.title, offer.companyName, offer.description, offer.requirements].join(' '));
+  const searchableTexts = [offer.title, offer.companyName, offer.city, offer.description, offer.requirements];
+  const words = splitIntoWords(searchableTexts.join(' '));
   const attributes: Record<AttributeName, AttributeValues> = {
     ...offer,
     country: getRegionCountry(offer.region),
