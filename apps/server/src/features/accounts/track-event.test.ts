@@ -33,6 +33,18 @@ it('sends each event with the id of the consenting user who caused it', async ()
   ]);
 });
 
+it('sends status_changed for each application that closing an offer rejects', async () => {
+  const { application, company, offer } = await createApplication(server);
+  await createApplication(server, { company, offer, status: 'accepted' });
+  await setAnalyticsConsent(company, true);
+
+  await company.client.post(`/offers/${offer.id}/close`, { rejectWaiting: true });
+
+  expect(server.analytics.capturedEvents).toEqual([
+    { name: 'status_changed', userId: company.id, properties: { applicationId: application.id, status: 'rejected' } },
+  ]);
+});
+
 it('sends neither an address nor a name', async () => {
   const { application, company } = await createApplication(server);
   await setAnalyticsConsent(company, true);

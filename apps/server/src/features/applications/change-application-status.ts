@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
-import { trackEvent } from '../accounts/track-event.ts';
 import type { Viewer } from '../accounts/viewer.ts';
 import { isApplicationParty } from './application-access.ts';
+import { trackStatusChanges } from './track-status-changes.ts';
 import { type StatusChange, updateApplicationStatuses } from './update-application-statuses.ts';
 
 /** Returns the number of applications that changed. */
@@ -19,13 +19,7 @@ async function commitStatusChange(
     .transaction()
     .execute((transaction) => updateApplicationStatuses(transaction, now, change, sql`id = any(${applicationIds})`));
 
-  for (const applicationId of changedIds) {
-    await trackEvent(dependencies, {
-      name: 'status_changed',
-      userId: change.user.id,
-      properties: { applicationId, status: change.toStatus },
-    });
-  }
+  await trackStatusChanges(dependencies, change.user.id, changedIds, change.toStatus);
   return changedIds.length;
 }
 

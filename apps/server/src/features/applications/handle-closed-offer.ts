@@ -11,17 +11,19 @@ interface ClosedOffer {
   rejectWaiting: boolean;
 }
 
-/** Rejects the applicants who wait for a decision if `rejectWaiting`, and otherwise tells them that the offer closed. */
-export async function handleClosedOffer(transaction: Database, now: Date, closedOffer: ClosedOffer): Promise<void> {
+/**
+ * Rejects the applicants who wait for a decision if `rejectWaiting`, and otherwise tells them that the offer closed.
+ * Returns the ids of the rejected applications.
+ */
+export async function handleClosedOffer(transaction: Database, now: Date, closedOffer: ClosedOffer): Promise<string[]> {
   const { offerId, companyId, rejectWaiting } = closedOffer;
   if (rejectWaiting) {
-    await updateApplicationStatuses(
+    return updateApplicationStatuses(
       transaction,
       now,
       { user: { id: companyId, role: 'company' }, toStatus: 'rejected', rejectionReason: 'offer_closed' },
       sql`offer_id = ${offerId}`,
     );
-    return;
   }
 
   const applications = await transaction
@@ -39,4 +41,5 @@ export async function handleClosedOffer(transaction: Database, now: Date, closed
       data: { type: 'offer_closed', applicationId: id },
     })),
   );
+  return [];
 }

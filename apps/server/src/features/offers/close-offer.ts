@@ -2,15 +2,19 @@ import type { CloseOptions } from '@fach/domain/offers/offer-schemas';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { handleClosedOffer } from '../applications/handle-closed-offer.ts';
+import { trackStatusChanges } from '../applications/track-status-changes.ts';
 import { requireOwnOffer } from './offer-queries.ts';
 
-/** Closing a closed offer changes nothing. The caller has checked who may close the offer. */
+/**
+ * Closing a closed offer changes nothing. The caller has checked who may close the offer.
+ * Returns the ids of the applications that `rejectWaiting` has rejected.
+ */
 export async function closeOfferInTransaction(
   transaction: Database,
   now: Date,
   offerId: string,
   { rejectWaiting }: CloseOptions = { rejectWaiting: false },
-): Promise<void> {
+): Promise<string[]> {
   const closedOffer = await transaction
     .updateTable('offers')
     .set({ status: 'closed', closedAt: now, updatedAt: now })
@@ -18,19 +22,22 @@ export async function closeOfferInTransaction(
     .where('status', '=', 'open')
     .returning('companyId')
     .executeTakeFirst();
-  if (closedOffer) {
-    await handleClosedOffer(transaction, now, { offerId, companyId: closedOffer.companyId, rejectWaiting });
+  if (!closedOffer) {
+    return [];
   }
+  return handleClosedOffer(transaction, now, { offerId, companyId: closedOffer.companyId, rejectWaiting });
 }
 
 export async function closeOffer(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   companyId: string,
   offerId: string,
   options?: CloseOptions,
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
+  const { database, clock } = dependencies;
+  const rejectedIds = await database.transaction().execute(async (transaction) => {
     await requireOwnOffer(transaction, companyId, offerId);
-    await closeOfferInTransaction(transaction, clock.getNow(), offerId, options);
+    return closeOfferInTransaction(transaction, clock.getNow(), offerId, options);
   });
+  await trackStatusChanges(dependencies, companyId, rejectedIds, 'rejected');
 }
