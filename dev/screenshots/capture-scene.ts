@@ -35,6 +35,7 @@ export async function captureScene(
 
   await page.goto(scene.path ?? '/');
   await scene.arrange?.({ page, locale, listItems });
+  await page.getByRole('button').first().waitFor();
   await page.waitForLoadState('networkidle');
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
