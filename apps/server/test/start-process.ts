@@ -3,13 +3,22 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { onTestFinished, vi } from 'vitest';
+import rootPackage from '../../../package.json' with { type: 'json' };
 
+export const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../../..');
 // Shortens every start after the first.
-const COMPILE_CACHE_DIRECTORY = path.join(import.meta.dirname, '../../../node_modules/.cache/node');
+const COMPILE_CACHE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'node_modules/.cache/node');
+
+/** Returns the arguments that the entry's npm script passes to Node, memory limits included. */
+function getNodeArguments(entryName) {
+  const script = Object.values(rootPackage.scripts).find((command) => command.endsWith(`apps/server/src/${entryName}`));
+  return script.split(' ').slice(1);
+}
 
 /** Runs a production entry until the current test ends. It inherits no variable of the test process. */
 export function startProcess(entryName, environment) {
-  const child = spawn(process.execPath, [path.join(import.meta.dirname, '../src', entryName)], {
+  const child = spawn(process.execPath, getNodeArguments(entryName), {
+    cwd: REPOSITORY_DIRECTORY,
     env: { NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

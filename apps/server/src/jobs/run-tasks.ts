@@ -1,4 +1,4 @@
-import { addAbortListener, EventEmitter } from 'node:events';
+import { addAbortListener, EventEmitter, once } from 'node:events';
 import { setTimeout as wait } from 'node:timers/promises';
 import { type ParsedCronItem, parseCronItems, run, type WorkerEvents } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
@@ -26,6 +26,8 @@ async function runUntilInterrupted(dependencies: Dependencies, tasks: Task[], st
   using resources = new DisposableStack();
   const events = new EventEmitter() as WorkerEvents;
   events.once('pool:create', ({ workerPool }) => resources.use(startHeartbeat(dependencies, workerPool.id)));
+  const workerExits: Promise<void>[] = [];
+  events.on('worker:create', ({ worker }) => workerExits.push(worker.promise));
   const runner = await run({
     ...createRunnerOptions(dependencies, tasks),
     concurrency: JOB_CONCURRENCY,
@@ -40,9 +42,15 @@ async function runUntilInterrupted(dependencies: Dependencies, tasks: Task[], st
   // stop() rejects only if the runner is already stopping.
   const stopRunner = (): void => void runner.stop().catch(() => undefined);
   resources.use(addAbortListener(stopSignal, stopRunner));
-  // The failed query may have locked a job, which stays locked for as long as this runner sends heartbeats.
-  events.once('worker:getJob:error', stopRunner);
-  await runner.promise;
+
+  async function stopAfterDatabaseError(): Promise<void> {
+    // Either error can leave a job locked, for as long as this runner sends heartbeats.
+    await Promise.race([once(events, 'worker:getJob:error'), once(events, 'pool:fatalError')]);
+    stopRunner();
+    // In Graphile Worker 0.18, runner.promise never settles once two batches of job results have failed.
+    await Promise.allSettled(workerExits);
+  }
+  await Promise.race([runner.promise, stopAfterDatabaseError()]);
 }
 
 /** Runs the jobs of `tasks` until `stopSignal` aborts, with a new runner after each database error. */

@@ -7,12 +7,11 @@ import { createSamplePdf } from '@fach/fakes/phone/create-sample-pdf';
 import { expect, it, onTestFinished } from 'vitest';
 import { createDocument, createLink } from '../factories/file-factories.ts';
 import { createTradesperson } from '../factories/profile-factories.ts';
+import { REPOSITORY_DIRECTORY } from '../start-process.ts';
 import { createDeployment, createTemporaryDirectory } from './create-deployment.ts';
 import { waitForNextPush } from './inspect-pushes.ts';
 import { listIntegrityViolations } from './list-integrity-violations.ts';
 import { startMixedLoad } from './start-mixed-load.ts';
-
-const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../../../..');
 
 /** Runs the first shell block under `heading` in docs/operations.md. */
 async function runDocumentedCommands(heading, variables) {

@@ -32,7 +32,7 @@ it.each([
     await waitForNextPush(deployment);
     await load.stop();
 
-    const firstSuccess = load.results.find((result) => result.outcome === 'success' && result.startedAt > returnedAt);
+    const firstSuccess = load.results.find((result) => result.outcome === 'success' && result.finishedAt > returnedAt);
     expect(countOutcomes(load.listFailures())).toEqual({ database_unavailable: expect.any(Number) });
     expect(getMaxDurationMs(load.listFailures())).toBeLessThan(5000);
     expect(firstSuccess.finishedAt - returnedAt).toBeLessThan(2000);
@@ -41,17 +41,17 @@ it.each([
   },
 );
 
-it('keeps the worker running when a job ends while PostgreSQL is down', async () => {
+it('resumes jobs after several have failed while PostgreSQL is down', async () => {
   const { cluster, deployment } = await createDeploymentWithCluster();
   const pushProxy = await startFaultProxy(deployment.expoServer.url);
   const [worker] = await Promise.all([deployment.startWorker({ EXPO_BASE_URL: pushProxy.url }), deployment.startApi()]);
   await startMixedLoad(deployment);
   pushProxy.setMode('hang');
-  await expect.poll(pushProxy.getFaultCount).toBeGreaterThan(0);
+  await expect.poll(pushProxy.getFaultCount).toBeGreaterThan(3);
   await cluster.kill();
 
   pushProxy.setMode('forward');
-  await worker.waitForOutput(/Failed task .*pushes.*(ECONNREFUSED|TIMEOUT)/);
+  await worker.waitForOutput(/Failed to fail jobs/);
   await cluster.start();
 
   await waitForNextPush(deployment);
