@@ -9,7 +9,6 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@sentry',
   '@shopify/flash-list',
-  '@formatjs',
   '@hookform',
   'lucide-react-native',
   'hono',

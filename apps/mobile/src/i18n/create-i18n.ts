@@ -1,9 +1,5 @@
-// Hermes lacks Intl.Locale and Intl.PluralRules. Without them, i18next loses the Polish plural forms.
-import '@formatjs/intl-locale/polyfill-force.js';
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/de.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/pl.js';
+// Hermes lacks Intl.PluralRules. Without it, i18next loses the Polish plural forms.
+import 'intl-pluralrules';
 import type { Locale } from '@fach/domain/locales/locales';
 import { createInstance, type i18n } from 'i18next';
 import { de } from './locales/de/index.ts';
