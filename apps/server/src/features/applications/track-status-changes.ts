@@ -1,15 +1,17 @@
 import type { ApplicationStatus } from '@fach/domain/applications/application-status';
 import type { Dependencies } from '../../dependencies.ts';
-import { trackEvent } from '../accounts/track-event.ts';
+import { trackEvents } from '../accounts/track-event.ts';
 
 /** Call it after the transaction that changed the applications has committed. */
-export async function trackStatusChanges(
+export function trackStatusChanges(
   dependencies: Dependencies,
   userId: string,
   applicationIds: string[],
   status: ApplicationStatus,
 ): Promise<void> {
-  for (const applicationId of applicationIds) {
-    await trackEvent(dependencies, { name: 'status_changed', userId, properties: { applicationId, status } });
-  }
+  return trackEvents(
+    dependencies,
+    userId,
+    applicationIds.map((applicationId) => ({ name: 'status_changed', properties: { applicationId, status } })),
+  );
 }
