@@ -1,7 +1,7 @@
 import type { Document, DocumentInput } from '@fach/domain/documents/document-schemas';
 import type { Page } from '@fach/domain/pagination/page-schemas';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { hasErrorCode } from '../../api/api-errors.ts';
+import { ignoreNotFoundError } from '../../api/ignore-not-found-error.ts';
 import { invalidateResources } from '../../api/query-cache.ts';
 import { useApiQuery } from '../../api/use-api-query.ts';
 import { useShowError } from '../../api/use-show-error.ts';
@@ -35,11 +35,7 @@ export function useDeleteDocumentMutation(document: Document): UseMutationResult
   const { api, queryClient } = useServices();
   const showError = useShowError();
   return useMutation({
-    mutationFn: () =>
-      api.delete(`/documents/${document.id}`).catch((error: unknown) => {
-        // A 404 means that an earlier request succeeded and its response was lost.
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      }),
+    mutationFn: () => api.delete(`/documents/${document.id}`).catch(ignoreNotFoundError),
     onSuccess: () => invalidateResources(queryClient, 'documents', 'qualifications', 'profile'),
     onError: (error) => showError(error),
   });

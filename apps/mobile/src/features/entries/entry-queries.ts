@@ -1,6 +1,7 @@
 import type { EntriesByKind, Entry, EntryKind } from '@fach/domain/entries/entry-schemas';
 import type { Page } from '@fach/domain/pagination/page-schemas';
 import { hashKey, useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { ignoreNotFoundError } from '../../api/ignore-not-found-error.ts';
 import { invalidateResources } from '../../api/query-cache.ts';
 import { useApiQuery } from '../../api/use-api-query.ts';
 import { useServices } from '../../services/services.ts';
@@ -34,10 +35,10 @@ export function useSaveEntryMutation(
   });
 }
 
-export function useDeleteEntryMutation(kind: EntryKind): UseMutationResult<undefined, Error, string> {
+export function useDeleteEntryMutation(kind: EntryKind): UseMutationResult<void, Error, string> {
   const { api, queryClient } = useServices();
   return useMutation({
-    mutationFn: (entryId) => api.delete(`${getEntriesPath(kind)}/${entryId}`),
-    onSettled: () => invalidateResources(queryClient, 'entries'),
+    mutationFn: (entryId) => api.delete(`${getEntriesPath(kind)}/${entryId}`).catch(ignoreNotFoundError),
+    onSuccess: () => invalidateResources(queryClient, 'entries'),
   });
 }
