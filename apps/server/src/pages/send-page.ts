@@ -1,3 +1,4 @@
+import { LEGAL_DOCUMENT_NAMES } from '@fach/domain/legal/legal-documents';
 import { type Locale, LOCALES } from '@fach/domain/locales/locales';
 import type { FastifyReply } from 'fastify';
 import { html } from 'hono/html';
@@ -29,7 +30,7 @@ function renderLanguageLinks(currentLocale: Locale): Html {
 }
 
 function renderLegalLinks(locale: Locale): Html {
-  const links = (['terms', 'privacy', 'imprint'] as const).map(
+  const links = LEGAL_DOCUMENT_NAMES.map(
     (name) => html`<a href="/legal/${name}?locale=${locale}">${PAGE_TEXTS[locale][name]}</a>`,
   );
   return html`<nav>${links}</nav>`;

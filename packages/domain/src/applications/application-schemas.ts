@@ -55,15 +55,9 @@ export const applicationCountsSchema = z.record(applicationStatusSchema, z.numbe
 export type ApplicationCounts = z.infer<typeof applicationCountsSchema>;
 
 /** What an application or an invitation shows of its offer. */
-export const offerReferenceSchema = offerSummarySchema.pick({
-  id: true,
-  title: true,
-  trade: true,
-  region: true,
-  city: true,
-  status: true,
-  company: true,
-});
+export const offerReferenceSchema = offerSummarySchema
+  .pick({ id: true, title: true, trade: true, region: true, city: true, status: true, company: true })
+  .extend({ isRemoved: z.boolean() });
 export type OfferReference = z.infer<typeof offerReferenceSchema>;
 
 export const applicationSummarySchema = z.object({

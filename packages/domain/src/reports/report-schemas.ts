@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { timestampSchema } from '../dates/dates.ts';
 import { idSchema } from '../ids/id-schemas.ts';
 import { localeSchema } from '../locales/locales.ts';
 import { emailSchema } from '../sign-in/sign-in-schemas.ts';
@@ -34,10 +33,10 @@ export const reportInputSchema = reportTargetSchema.extend({
 });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
+/** Has no `createdAt`, which would reveal to anyone that `reporterEmail` has already sent the same report. */
 export const reportSchema = reportTargetSchema.extend({
   id: idSchema,
   reason: reportReasonSchema,
   details: z.string().nullable(),
-  createdAt: timestampSchema,
 });
 export type Report = z.infer<typeof reportSchema>;

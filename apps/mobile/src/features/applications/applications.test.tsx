@@ -6,6 +6,7 @@ import {
 } from '@fach/server/test/factories/application-factories';
 import { createCompany } from '@fach/server/test/factories/company-factories';
 import { createCv } from '@fach/server/test/factories/file-factories';
+import { removeOffer } from '@fach/server/test/factories/moderation-factories';
 import { createOffer } from '@fach/server/test/factories/offer-factories';
 import { createTradesperson } from '@fach/server/test/factories/profile-factories';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -163,4 +164,22 @@ it('shows the rejection reason in the tradesperson’s language', async () => {
   await renderApp(server, { user: tradesperson, path: `/applications/${application.id}` });
 
   expect(await screen.findByText('Stanowisko jest już obsadzone')).toBeVisible();
+});
+
+it('says that the company can still respond after the offer has closed', async () => {
+  const { application, company, offer, tradesperson } = await createApplication(server);
+  await company.client.post(`/offers/${offer.id}/close`);
+
+  await renderApp(server, { user: tradesperson, path: `/applications/${application.id}` });
+
+  expect(await screen.findByText(/The company can still answer/)).toBeVisible();
+});
+
+it('warns the applicant of an offer that an operator has removed', async () => {
+  const { application, offer, tradesperson } = await createApplication(server);
+  await removeOffer(server, offer);
+
+  await renderApp(server, { user: tradesperson, path: `/applications/${application.id}` });
+
+  expect(await screen.findByText(/^A moderator removed this offer/)).toBeVisible();
 });

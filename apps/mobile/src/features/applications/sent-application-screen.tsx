@@ -1,4 +1,3 @@
-import type { Application } from '@fach/domain/applications/application-schemas';
 import { isPendingStatus } from '@fach/domain/applications/application-status';
 import { useRouter } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
@@ -8,7 +7,6 @@ import { useIdParameter } from '../../navigation/use-id-parameter.ts';
 import { Card } from '../../ui/card.tsx';
 import { ContactCard } from '../../ui/contact-card.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScrollContent } from '../../ui/scroll-content.tsx';
@@ -22,13 +20,10 @@ import { useThread } from '../messages/use-thread.ts';
 import { SafetyMenu } from '../reports/safety-menu.tsx';
 import { useApplicationQuery } from './application-queries.ts';
 import { ApplicationTimeline } from './application-timeline.tsx';
+import { ClosedOfferNotice } from './closed-offer-notice.tsx';
 import { CoverNoteSection } from './cover-note-section.tsx';
 import { StatusActions } from './status-actions.tsx';
 import { useOtherParty } from './use-other-party.ts';
-
-function canBeAnsweredAfterClose({ offer, status }: Application): boolean {
-  return offer.status === 'closed' && offer.company.name !== null && isPendingStatus(status);
-}
 
 export function SentApplicationScreen(): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +46,7 @@ export function SentApplicationScreen(): ReactNode {
       <ScrollContent onRefresh={query.refetch}>
         {summary && (
           <Card
-            onPress={() => router.navigate(`/offers/${summary.offerId}`)}
+            onPress={summary.offer.isRemoved ? undefined : () => router.navigate(`/offers/${summary.offerId}`)}
             cornerAction={
               phone && (
                 <IconButton
@@ -74,9 +69,7 @@ export function SentApplicationScreen(): ReactNode {
         <QueryView query={query}>
           {(application) => (
             <>
-              {canBeAnsweredAfterClose(application) && (
-                <Notice tone="warning" message={t('applications.offerClosedNotice')} />
-              )}
+              <ClosedOfferNotice application={application} />
               <ThreadPreview application={application} thread={thread} />
               {application.companyContact && (
                 <Section title={t('common.contact')}>

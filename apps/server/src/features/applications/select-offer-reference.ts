@@ -8,6 +8,7 @@ export function selectOfferReference(context: QueryContext, offerId: Expression<
   const offer = context.database
     .selectFrom('offers')
     .select(['id', 'title', 'trade', 'region', 'city', 'status'])
+    .select(sql<boolean>`removed_at is not null`.as('isRemoved'))
     .select(selectCompanySummary(context, sql.ref('offers.companyId')).as('company'))
     .where('id', '=', offerId);
   return jsonObjectFrom(offer).$notNull();

@@ -28,12 +28,16 @@ const TARGET_FINDERS: Record<ReportTargetType, TargetFinder> = {
       .where('id', '=', offerId)
       .executeTakeFirst(),
 
+  // A company can open candidates before it has a profile. Its email address then identifies it to the operator.
   company: ({ database }, companyId) =>
     database
-      .selectFrom('companyProfiles')
-      .select('userId as targetUserId')
-      .select(sql<string>`concat_ws(chr(10), name, tax_id, description)`.as('targetText'))
-      .where('userId', '=', companyId)
+      .selectFrom('users')
+      .leftJoin('companyProfiles', 'companyProfiles.userId', 'users.id')
+      .select('users.id as targetUserId')
+      .select(sql<string>`concat_ws(chr(10), coalesce(name, email), tax_id, description)`.as('targetText'))
+      .where('users.id', '=', companyId)
+      .where('users.role', '=', 'company')
+      .where('users.deletedAt', 'is', null)
       .executeTakeFirst(),
 
   candidate: ({ database, clock }, candidateId, reporter) =>

@@ -39,7 +39,7 @@ export async function submitReport(
           // The update changes no value; unlike `do nothing`, it returns the existing row.
           .doUpdateSet({ reason: input.reason }),
       )
-      .returning(['id', 'targetType', 'targetId', 'reason', 'details', 'createdAt'])
+      .returning(['id', 'targetType', 'targetId', 'reason', 'details'])
       .executeTakeFirstOrThrow();
     if (report.id === id) {
       await enqueueJob(transaction, sendReportReceiptTask, { reportId: id });

@@ -17,6 +17,8 @@ export const applications = {
   profileUnavailable: 'Das Profil ist nicht mehr verfügbar',
   yourApplications: 'Ihre Bewerbungen',
   offerClosedNotice: 'Das Angebot ist geschlossen. Die Firma kann auf Ihre Bewerbung noch antworten.',
+  offerRemovedNotice:
+    'Die Moderation hat dieses Angebot entfernt. Zahlen Sie nichts und senden Sie keine Ausweiskopie. Wenn Sie die Firma im Menü blockieren, sieht sie Ihr Profil nicht mehr.',
   openedAt: 'Von der Firma geöffnet: {{time}}',
   unopened: 'Neu',
   note: 'Private Notiz',

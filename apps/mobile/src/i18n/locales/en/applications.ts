@@ -16,6 +16,8 @@ export const applications = {
   profileUnavailable: 'The profile is no longer available',
   yourApplications: 'Your applications',
   offerClosedNotice: 'The offer is closed. The company can still answer your application.',
+  offerRemovedNotice:
+    'A moderator removed this offer. Do not pay anything or send a copy of your ID. To end the company’s access to your profile, block it in the menu.',
   openedAt: 'Opened by the company: {{time}}',
   unopened: 'New',
   note: 'Private note',

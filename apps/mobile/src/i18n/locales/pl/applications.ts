@@ -7,7 +7,7 @@ export const applications = {
   send: 'Wyślij aplikację',
   sentToast: 'Aplikacja została wysłana.',
   coverNote: 'Kilka słów do firmy',
-  coverNoteHint: 'Wystarczy kilka słów. Do {{limit}} znaków.',
+  coverNoteHint: 'Wystarczą dwa, trzy zdania. Do {{limit}} znaków.',
   sharingNotice: 'Firma zobaczy Twój profil, telefon, adres e-mail, CV i dokumenty.',
   offerClosed: 'Oferta zamknięta',
   timeline: 'Przebieg',
@@ -16,6 +16,8 @@ export const applications = {
   profileUnavailable: 'Profil nie jest już dostępny',
   yourApplications: 'Twoje aplikacje',
   offerClosedNotice: 'Oferta jest zamknięta. Firma może jeszcze odpowiedzieć na Twoją aplikację.',
+  offerRemovedNotice:
+    'Moderacja usunęła tę ofertę. Za nic nie płać i nie wysyłaj kopii dowodu. Aby odebrać firmie dostęp do swojego profilu, zablokuj ją w menu.',
   openedAt: 'Otwarta przez firmę: {{time}}',
   unopened: 'Nowa',
   note: 'Prywatna notatka',
@@ -58,7 +60,7 @@ export const applications = {
   },
   noApplicants: {
     filtered: 'Brak aplikacji o tym statusie',
-    title: 'Jeszcze nikt nie aplikuje',
+    title: 'Nie ma jeszcze aplikacji',
     message: 'Tutaj zobaczysz osoby, które odpowiedzą na tę ofertę.',
   },
   empty: {

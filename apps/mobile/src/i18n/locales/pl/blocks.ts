@@ -16,7 +16,7 @@ export const blocks = {
   },
   unblockConfirmation: {
     title: 'Odblokować konto {{name}}?',
-    message: 'Znów będziecie się widzieć i kontakt będzie możliwy.',
+    message: 'Wasze konta znów będą dla siebie widoczne, a kontakt będzie możliwy.',
   },
   empty: {
     title: 'Nikogo nie blokujesz',

@@ -13,12 +13,12 @@ export const verifications = {
   },
   messages: {
     pending:
-      'Skontaktujemy się z firmą przez dane, które sami znajdziemy, a wynik wyślemy e-mailem. Zmiana nazwy lub numeru NIP anuluje prośbę.',
+      'Sami znajdziemy dane firmy i się z nią skontaktujemy, a wynik wyślemy e-mailem. Zmiana nazwy lub numeru NIP anuluje prośbę.',
     verified: 'Odznaka jest widoczna przy Twoich ofertach i na stronie firmy. Zmiana nazwy lub numeru NIP ją usuwa.',
   },
   badge: { title: 'Odznaka przy każdej ofercie', text: 'Fachowcy widzą, że Twoja firma naprawdę istnieje.' },
   reach: {
-    title: 'Więcej kandydatów',
+    title: 'Więcej fachowców',
     text: 'Część profili widzą tylko zweryfikowane firmy. Otworzysz też więcej profili dziennie.',
   },
   process: {

@@ -96,7 +96,7 @@ export const OPERATOR_TEXTS: Record<Locale, OperatorTexts> = {
     accountEmail: 'Adres e-mail konta',
     openAccount: 'Otwórz konto',
     deletedAccount: 'Usunięte konto',
-    newestOffers: 'Najnowsze aktywne oferty',
+    newestOffers: 'Najnowsze otwarte oferty',
     reporter: 'Zgłasza',
     signedInUser: 'Zalogowana osoba',
     visitor: 'Gość',
