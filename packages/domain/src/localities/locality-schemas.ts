@@ -9,7 +9,13 @@ export const localityIdSchema = z.int32().positive();
 
 export const localityParamsSchema = z.object({ id: acceptNumericText(localityIdSchema) });
 
-export const localitySchema = z.object({ id: localityIdSchema, name: z.string(), region: z.string() });
+export const localitySchema = z.object({
+  id: localityIdSchema,
+  name: z.string(),
+  region: z.string(),
+  /** Present only in a suggestion that has the same name and region as another locality. */
+  nearbyTown: z.string().optional(),
+});
 export type Locality = z.infer<typeof localitySchema>;
 
 /** WGS 84 degrees. */

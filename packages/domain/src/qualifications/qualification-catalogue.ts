@@ -12,6 +12,8 @@ export interface QualificationDefinition {
   /** The issuing country, or `EU` for a cross-border qualification. */
   country: string;
   labels: LocalizedText;
+  /** Common wordings that the labels lack. The picker's search matches them too. */
+  keywords?: string[];
   summaries: LocalizedText;
   /** The trades for which it is suggested. Empty means every trade. */
   trades: string[];

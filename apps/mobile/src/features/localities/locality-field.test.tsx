@@ -40,6 +40,14 @@ it('shows the region of each namesake', async () => {
   expect(screen.getByText('Brandenburg, Germany')).toBeVisible();
 });
 
+it('shows a nearby town for namesakes within one region', async () => {
+  await openLocalityField();
+
+  await fillField('Town or village', 'Lohne');
+
+  expect(await screen.findByText('Near Vechta, Lower Saxony, Germany')).toBeVisible();
+});
+
 it('fills in the locality nearest to the device', async () => {
   const tradesperson = await openLocalityField();
 

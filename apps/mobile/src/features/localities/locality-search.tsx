@@ -27,6 +27,16 @@ function LocalitySuggestions({ searchText, onSelect }: LocalitySuggestionsProps)
   const { t } = useTranslation();
   const locale = useLocale();
   const suggestionsQuery = useLocalitySuggestionsQuery(searchText);
+
+  function describeLocation({ region, nearbyTown }: Locality): string {
+    const parts = [
+      nearbyTown && t('localities.nearTown', { name: nearbyTown }),
+      getRegionLabel(region, locale),
+      getCountryLabel(getRegionCountry(region), locale),
+    ];
+    return parts.filter(Boolean).join(', ');
+  }
+
   if (suggestionsQuery.data?.items.length === 0) {
     return (
       <Text color="textMuted" isCentered>
@@ -43,7 +53,7 @@ function LocalitySuggestions({ searchText, onSelect }: LocalitySuggestionsProps)
               key={locality.id}
               icon={MapPin}
               title={locality.name}
-              subtitle={`${getRegionLabel(locality.region, locale)}, ${getCountryLabel(getRegionCountry(locality.region), locale)}`}
+              subtitle={describeLocation(locality)}
               onPress={() => onSelect(locality)}
             />
           ))}

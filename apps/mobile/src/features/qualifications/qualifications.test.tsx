@@ -146,6 +146,15 @@ it('adds a qualification with its expiry date, scope and document from the profi
   expect(screen.getByText('Document attached')).toBeVisible();
 });
 
+it('finds a qualification by a common wording that its label lacks', async () => {
+  await renderApp(server, { user: await createTradesperson(server), path: '/profile' });
+  await pressButton('Add a qualification');
+
+  await fillField('Search', 'SEP E do 1 kV');
+
+  expect(await screen.findByText('SEP G1 E (electrical, operation)')).toBeVisible();
+});
+
 it('deletes an edited qualification after one confirmation', async () => {
   const user = await createTradesperson(server);
   await addQualification(user, 'vt2');

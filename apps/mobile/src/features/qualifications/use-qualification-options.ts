@@ -16,7 +16,7 @@ export function useQualificationOptions(trades: string[] = []): PickerOption[] {
   const suggestions = listSuggestedQualifications(trades);
   const otherDefinitions = QUALIFICATION_DEFINITIONS.filter((definition) => !suggestions.includes(definition));
 
-  function toOption({ code, labels, summaries }: QualificationDefinition, group: string): PickerOption {
+  function toOption({ code, labels, keywords = [], summaries }: QualificationDefinition, group: string): PickerOption {
     // Only a name from another country needs its explanation in the list.
     const isForeign = findOriginalQualificationName(code, locale) !== undefined;
     return {
@@ -24,7 +24,7 @@ export function useQualificationOptions(trades: string[] = []): PickerOption[] {
       label: labels[locale],
       description: isForeign ? summaries[locale] : undefined,
       group,
-      keywords: Object.values(labels),
+      keywords: [...Object.values(labels), ...keywords],
     };
   }
 

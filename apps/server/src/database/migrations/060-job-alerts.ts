@@ -21,7 +21,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index job_alerts_scope_index on job_alerts using gin (trades, regions) with (fastupdate = off) where active;
 
     -- One offer inserts thousands of rows at once, and foreign key checks would triple the time that takes.
-    -- A row of a deleted alert identifies no user and has no effect.
+    -- A row of a deleted alert identifies no user, and the task purge_job_alert_matches deletes it.
     create table job_alert_matches (
       offer_id uuid not null,
       job_alert_id uuid not null,

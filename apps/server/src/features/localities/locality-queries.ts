@@ -27,12 +27,13 @@ export async function searchLocalities(database: Database, searchText: string): 
     .orderBy(sql`is_exact desc, population desc, locality_id`)
     .limit(sql.lit(PAGE_SIZE));
 
-  return database
+  const localities = await database
     .selectFrom(matches.as('matches'))
     .innerJoin('localities', 'localities.id', 'matches.localityId')
-    .select(LOCALITY_COLUMNS)
+    .select([...LOCALITY_COLUMNS, 'nearbyTown'])
     .orderBy(sql`is_exact desc, matches.population desc, locality_id`)
     .execute();
+  return localities.map((locality) => ({ ...locality, nearbyTown: locality.nearbyTown ?? undefined }));
 }
 
 /** Returns the nearest locality as a list, which is empty for a position outside the three countries. */

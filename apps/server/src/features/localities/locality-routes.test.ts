@@ -47,6 +47,21 @@ describe('GET /localities?searchText', () => {
     ]);
   });
 
+  it('returns a nearby town for each namesake within one region', async () => {
+    const response = await getLocalities({ searchText: 'Lohne' });
+
+    expect(response.body.items.filter(({ name }) => name === 'Lohne')).toMatchObject([
+      { region: 'DE-NI', nearbyTown: 'Vechta' },
+      { region: 'DE-NI', nearbyTown: 'Wietmarschen' },
+    ]);
+  });
+
+  it('omits nearbyTown for a name that is unique in its region', async () => {
+    const response = await getLocalities({ searchText: 'Szczecin' });
+
+    expect(response.body.items[0]).toEqual(SZCZECIN);
+  });
+
   it.each(['', '%', '_', "'\\"])('returns no locality for %j', async (searchText) => {
     expect(await searchNames(searchText)).toEqual([]);
   });

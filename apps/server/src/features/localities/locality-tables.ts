@@ -6,6 +6,8 @@ export interface LocalityTables {
     latitude: number;
     longitude: number;
     population: number;
+    /** The name of the nearest town. Null unless another locality has the same name and region. */
+    nearbyTown: string | null;
   };
   localityKeys: {
     /** The result of `normalizeSearchText`. */

@@ -3,6 +3,7 @@ export const localities = {
   useMyLocation: 'Meinen Standort verwenden',
   nearMe: 'In der Nähe',
   locating: 'Ortung …',
+  nearTown: 'Bei {{name}}',
   useUnlisted: 'Nicht dabei? „{{name}}“ übernehmen',
   nearest: 'Nächstgelegener Ort',
   nearestHint: 'Wählen Sie aus der Liste den Ort, der „{{name}}“ am nächsten liegt. Von dort messen wir Entfernungen.',

@@ -75,7 +75,7 @@ export const offers = {
   },
   hints: {
     title: 'Bitte geschlechtsneutral, z. B. „WIG-Schweißer (m/w/d)“.',
-    pay: 'Wer nach Lohn sucht, sieht nur Angebote mit Betrag.',
+    pay: 'Wer nach Bezahlung filtert, sieht nur Angebote mit Betrag.',
     requiredPay: 'In Österreich muss das Mindestentgelt brutto genannt werden.',
     payText: 'Zum Beispiel: 25 % Überstundenzuschlag, Überzahlung möglich',
   },

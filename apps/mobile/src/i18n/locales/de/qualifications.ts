@@ -4,7 +4,7 @@ export const qualifications = {
   add: 'Nachweis hinzufügen',
   emptyHint: 'Tragen Sie Ihre Scheine und Zertifikate ein. Firmen lesen sie in der eigenen Sprache.',
   suggested: 'Üblich in diesem Beruf',
-  notListed: 'Nicht in der Liste? Fügen Sie es als Dokument hinzu.',
+  notListed: 'Nicht in der Liste? Fügen Sie den Nachweis als Dokument hinzu.',
   selfDeclared: 'Selbstauskunft. Fach prüft Nachweise nicht.',
   comparableNote: '„Vergleichbar“ steht für ähnliche Arbeiten, nicht für rechtliche Gleichwertigkeit.',
   vocationalNote: 'Zählt nur bei Angeboten in den Berufen Ihres Profils.',

@@ -3,6 +3,7 @@ export const localities = {
   useMyLocation: 'Use my location',
   nearMe: 'Near me',
   locating: 'Locating…',
+  nearTown: 'Near {{name}}',
   useUnlisted: 'Not listed? Use “{{name}}”',
   nearest: 'Nearest town',
   nearestHint: 'Choose the listed place nearest to “{{name}}”. It is used to work out distances.',
