@@ -31,6 +31,13 @@ async function deleteAllRows(database, tableNames) {
   await sql`with ${sql.join(deletions)} delete from graphile_worker._private_jobs`.execute(database);
 }
 
+async function hasDueJobs(database) {
+  const { rows } = await sql`
+    select id from graphile_worker.jobs where run_at <= now() and locked_at is null and attempts < max_attempts
+  `.execute(database);
+  return rows.length > 0;
+}
+
 /** A handler keeps running after its connection is closed. The returned function waits for those still running. */
 function trackHandlers(httpServer) {
   const pendingRequests = new Set();
@@ -94,7 +101,10 @@ export async function createTestServer({ environment = {}, databaseTimeoutSecond
       await sql`update graphile_worker._private_jobs set run_at = least(run_at, now()) where run_at <= ${server.clock.getNow()}`.execute(
         database,
       );
-      await runOnce(createRunnerOptions(server.dependencies));
+      // runOnce can stop early, because it requests the next job before the previous one has unlocked its named queue.
+      while (await hasDueJobs(database)) {
+        await runOnce(createRunnerOptions(server.dependencies));
+      }
     },
 
     /** Runs a scheduled task once. */

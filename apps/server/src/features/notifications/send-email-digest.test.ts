@@ -32,6 +32,15 @@ describe('the digest', () => {
     expect(digests[0].text).toContain('Neue Bewerbung\nMarek Sowa · Welder MIG/MAG');
   });
 
+  it('sends one email to each recipient', async () => {
+    const recipients = [company, await createCompany(server), await createCompany(server)];
+    await Promise.all(recipients.map((recipient) => notifyUser(server, recipient)));
+
+    const digests = await sendDigestsAfter({ minutes: 15 });
+
+    expect(digests.map(({ to }) => to).sort()).toEqual(recipients.map(({ email }) => email).sort());
+  });
+
   it('lists 20 notifications and counts the others', async () => {
     await notifyUser(server, company, { count: 23 });
 
