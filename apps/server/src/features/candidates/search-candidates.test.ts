@@ -52,11 +52,11 @@ it.each([
   expect(await searchCandidates(`availability=${availability}`)).toHaveLength(expectedCount);
 });
 
-it('filters by radius across a border, and returns distanceKm', async () => {
+it.each([50, 100])('filters by a radius of %i km across a border, and returns distanceKm', async (radiusKm) => {
   await createCandidate(server, { region: 'DE-BB', city: 'Schwedt' });
   await createCandidate(server, { region: 'DE-BE', city: 'Berlin' });
 
-  const candidates = await searchCandidates(`localityId=${SZCZECIN_ID}&radiusKm=50`);
+  const candidates = await searchCandidates(`localityId=${SZCZECIN_ID}&radiusKm=${radiusKm}`);
 
   expect(candidates).toMatchObject([{ city: 'Schwedt', distanceKm: 45 }]);
 });

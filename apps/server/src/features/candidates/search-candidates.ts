@@ -12,7 +12,7 @@ import { selectCurrentAvailability } from '../profiles/current-availability.ts';
 import { matchesQualificationFilter, selectQualificationStatus } from '../qualifications/qualification-filter.ts';
 import { isVisibleInSearch } from './can-view-candidate.ts';
 import { selectCandidateSummaries } from './candidate-queries.ts';
-import { selectMatchingListings } from './select-matching-listings.ts';
+import { hasSparseCircle, selectMatchingListings } from './select-matching-listings.ts';
 
 /** Selects the candidate of `listing`, under the conditions that depend on the company or on the date. */
 function selectListedCandidate(
@@ -45,8 +45,9 @@ export async function searchCandidates(
   if (filters.localityId !== undefined) {
     await requireLocality(context.database, filters.localityId);
   }
+  const isCircleSparse = await hasSparseCircle(context.database, filters);
   const query = context.database
-    .selectFrom(selectMatchingListings(context.database, filters).as('listing'))
+    .selectFrom(selectMatchingListings(context.database, filters, isCircleSparse).as('listing'))
     .crossJoinLateral(selectListedCandidate(context, companyId, filters).as('candidate'))
     .selectAll('candidate')
     .select('listing.createdAt');

@@ -1,4 +1,5 @@
 import type { CandidateFilters } from '@fach/domain/candidates/candidate-filters';
+import type { RadiusFilter } from '@fach/domain/localities/radius-filter';
 import { normalizeSearchText } from '@fach/domain/text/normalize-search-text';
 import { expressionBuilder, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
@@ -7,20 +8,34 @@ import { isWithinRadius, selectLocalitiesWithinRadius } from '../localities/loca
 import { listAcceptedCodes } from '../qualifications/qualification-filter.ts';
 import { getListingTerm } from './candidate-listings.ts';
 
-/** Up to this radius, sorting all listings in the circle is faster than scanning for the newest ones. */
-const MAX_SORTED_RADIUS_KM = 20;
+const MAX_SPARSE_POPULATION = 1_000_000;
+/** A larger circle usually exceeds MAX_SPARSE_POPULATION, so its population is not queried. */
+const MAX_SPARSE_RADIUS_KM = 50;
 
 interface ListingRow {
   userId: string;
   createdAt: string;
 }
 
+/** In a sparse circle, sorting all listings is faster than scanning the whole term for the newest ones. */
+export async function hasSparseCircle(database: Database, { localityId, radiusKm }: RadiusFilter): Promise<boolean> {
+  if (localityId === undefined || radiusKm === undefined || radiusKm > MAX_SPARSE_RADIUS_KM) {
+    return false;
+  }
+  const { population } = await database
+    .selectFrom('localities')
+    .select(sql<number>`sum(population)::integer`.as('population'))
+    .where(isWithinRadius(sql.ref('localities.id'), { localityId, radiusKm }))
+    .executeTakeFirstOrThrow();
+  return population <= MAX_SPARSE_POPULATION;
+}
+
 /** The conditions on the columns that the search index includes, cheapest first. */
-function matchesIncludedColumns(filters: CandidateFilters): RawBuilder<boolean> {
+function matchesIncludedColumns(filters: CandidateFilters, isCircleSparse: boolean): RawBuilder<boolean> {
   const { region, localityId, radiusKm = 0, qualification, language, workCountry } = filters;
   const conditions: RawBuilder<boolean>[] = [];
   if (region) conditions.push(sql`region = ${region}`);
-  if (localityId && radiusKm > MAX_SORTED_RADIUS_KM) {
+  if (localityId && !isCircleSparse) {
     conditions.push(sql`locality_id in (${selectLocalitiesWithinRadius({ localityId, radiusKm })})`);
   }
   if (qualification) conditions.push(sql`qualification_codes && ${listAcceptedCodes(qualification)}`);
@@ -34,15 +49,16 @@ function matchesIncludedColumns(filters: CandidateFilters): RawBuilder<boolean> 
 export function selectMatchingListings(
   database: Database,
   filters: CandidateFilters,
+  isCircleSparse: boolean,
 ): SelectQueryBuilder<Tables, 'candidateListings', ListingRow> {
   const { city, localityId, radiusKm = 0 } = filters;
   let query = database
     .selectFrom('candidateListings')
     .select(['userId', 'createdAt'])
     .where('term', '=', getListingTerm(filters))
-    .where(matchesIncludedColumns(filters));
+    .where(matchesIncludedColumns(filters, isCircleSparse));
   if (city) query = query.where('cityKey', '=', normalizeSearchText(city));
-  if (localityId && radiusKm <= MAX_SORTED_RADIUS_KM) {
+  if (localityId && isCircleSparse) {
     query = query.where(isWithinRadius(sql.ref('localityId'), { localityId, radiusKm }));
   }
   return query.orderBy('createdAt', 'desc').orderBy('userId', 'desc');
