@@ -8,6 +8,9 @@ import type { ApiServer } from '../../http/api-server.ts';
 
 const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 2048 };
 
+// At level `trace`, @fastify/multipart logs `busboyOptions`, whose headers contain the session token.
+const LOG_SERIALIZERS = { busboyOptions: (): string => '[redacted]' };
+
 /** The `consumes` of an upload route's schema. */
 export const MULTIPART_CONTENT_TYPES = ['multipart/form-data'];
 
@@ -46,9 +49,12 @@ async function readMultipartBody(request: FastifyRequest): Promise<void> {
 
 /** Gives the routes that `registerRoutes` adds a multipart body: its text fields, and `file`. */
 export function registerUploadRoutes(server: ApiServer, registerRoutes: (uploadServer: ApiServer) => void): void {
-  server.register(async (uploadServer: ApiServer) => {
-    await uploadServer.register(fastifyMultipart, { limits: MULTIPART_LIMITS });
-    uploadServer.addHook('preValidation', readMultipartBody);
-    registerRoutes(uploadServer);
-  });
+  server.register(
+    async (uploadServer: ApiServer) => {
+      await uploadServer.register(fastifyMultipart, { limits: MULTIPART_LIMITS });
+      uploadServer.addHook('preValidation', readMultipartBody);
+      registerRoutes(uploadServer);
+    },
+    { logSerializers: LOG_SERIALIZERS },
+  );
 }
