@@ -9,6 +9,14 @@ function ignoreMissingFileError(error: unknown): null {
   throw error;
 }
 
+/** Flushing a new file does not make its directory entry durable. Windows cannot flush a directory. */
+async function flushDirectory(directory: string): Promise<void> {
+  if (process.platform !== 'win32') {
+    await using directoryHandle = await open(directory);
+    await directoryHandle.sync();
+  }
+}
+
 export function createDirectoryFileStore(directory: string): FileStore {
   function deleteFile(fileKey: string): Promise<void> {
     return rm(path.join(directory, fileKey), { force: true });
@@ -21,6 +29,7 @@ export function createDirectoryFileStore(directory: string): FileStore {
       await mkdir(directory, { recursive: true, mode: 0o700 });
       try {
         await writeFile(path.join(directory, fileKey), content, { mode: 0o600, flush: true });
+        await flushDirectory(directory);
       } catch (error) {
         await deleteFile(fileKey);
         throw error;

@@ -13,7 +13,7 @@ import { findUserIdByEmail } from './account-queries.ts';
 import { deleteAccount } from './delete-account.ts';
 
 const emailFormSchema = challengeInputSchema.pick({ email: true });
-const confirmationFormSchema = sessionInputSchema.extend({ confirmation: z.literal('on') });
+export const confirmationFormSchema = sessionInputSchema.extend({ confirmation: z.literal('on') });
 
 /** The forms need no CSRF token: there is no cookie, and the emailed code is the only credential. */
 export function registerAccountDeletionRoutes(pages: ApiServer, dependencies: Dependencies): void {

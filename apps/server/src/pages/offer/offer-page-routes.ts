@@ -13,7 +13,7 @@ import { sendPage } from '../send-page.ts';
 import { buildClosedOfferPage, buildOfferPage } from './build-offer-page.ts';
 import { buildReportPage, buildReportReceiptPage } from './build-report-page.ts';
 
-const reportFormSchema = reportInputSchema
+export const reportFormSchema = reportInputSchema
   .pick({ reason: true, details: true, reporterName: true, reporterEmail: true })
   .extend({ goodFaithConfirmed: z.literal('on').transform(() => true) });
 

@@ -19,7 +19,7 @@ import { OPERATOR_TEXTS } from './operator-texts.ts';
 const MAX_SEARCH_TEXT_LENGTH = 500;
 const ID_PATTERN = /[\da-f-]{36}/;
 
-const searchSchema = z.object({ searchText: createTextSchema(1, MAX_SEARCH_TEXT_LENGTH).toLowerCase() });
+export const searchSchema = z.object({ searchText: createTextSchema(1, MAX_SEARCH_TEXT_LENGTH).toLowerCase() });
 
 /** `searchText` is an account's email address, or contains an offer's id. */
 async function findResultPath(database: Database, searchText: string): Promise<string | undefined> {
