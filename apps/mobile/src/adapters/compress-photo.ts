@@ -12,5 +12,7 @@ export async function compressPhoto(photo: PickedFile): Promise<PickedFile> {
     maxWidth: MAX_SIDE_PIXELS,
     maxHeight: MAX_SIDE_PIXELS,
   });
-  return { ...photo, uri, sizeBytes: new File(uri).size };
+  // On Android the compressor returns `file:/…`, which `File` normalizes to `file:///…`.
+  const file = new File(uri);
+  return { ...photo, uri: file.uri, sizeBytes: file.size };
 }
