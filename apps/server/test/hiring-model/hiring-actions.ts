@@ -32,7 +32,8 @@ export const HIRING_ACTIONS = {
 
   changeStatus: {
     weight: 5,
-    parameters: { applicationIndex: fc.nat(), toStatus: fc.constantFrom(...STATUSES) },
+    // Withdrawal is the only status change that ends access, so it is generated most often.
+    parameters: { applicationIndex: fc.nat(), toStatus: fc.constantFrom(...STATUSES, 'withdrawn', 'withdrawn') },
     canRun: (model, { actor, application }) => application !== undefined && isActive(model, actor),
     async run(model, { actor, application, toStatus }) {
       const response = await actor.client.patch(`/applications/${application.id}`, { status: toStatus });

@@ -80,8 +80,8 @@ it.each([
 
 it('records no private data when a job fails with an error that quotes the recipient', async () => {
   const reporterEmail = 'reporter@example.com';
-  const refusal = Object.assign(new Error(`mailbox <${reporterEmail}> is busy`), { responseCode: 450 });
-  const smtpServer = await startSmtpServer({ onRcptTo: (_address, _session, callback) => callback(refusal) });
+  const smtpError = Object.assign(new Error(`mailbox <${reporterEmail}> is busy`), { responseCode: 450 });
+  const smtpServer = await startSmtpServer({ onRcptTo: (_address, _session, callback) => callback(smtpError) });
   const deployment = await startMonitoredDeployment({ workerVariables: { SMTP_URL: smtpServer.url } });
 
   await reportOffer(deployment, await createOffer(deployment), { reporterEmail, details: TEXT_MARKERS.tradesperson });
@@ -92,7 +92,7 @@ it('records no private data when a job fails with an error that quotes the recip
   expect(findPrivateData(output)).toEqual([]);
 });
 
-it('records no private data when the push service’s refusal quotes the request', async () => {
+it('records no private data when the push service’s error quotes the request', async () => {
   const deployment = await startMonitoredDeployment();
   deployment.expoServer.handleRequest = (request) => ({ status: 500, body: request });
   const { application, company, tradesperson } = await createApplication(deployment);
