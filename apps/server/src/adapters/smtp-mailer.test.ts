@@ -9,8 +9,8 @@ function sendEmail(smtpServer) {
   return createSmtpMailer(smtpServer.url, 'no-reply@fach.example').sendEmail(EMAIL);
 }
 
-function createRefusingHandler(responseCode) {
-  return (_address, _session, callback) => callback(Object.assign(new Error('refused'), { responseCode }));
+function createRefusingHandler(responseCode, message = 'refused') {
+  return (_address, _session, callback) => callback(Object.assign(new Error(message), { responseCode }));
 }
 
 it('delivers Polish text unchanged', async () => {
@@ -29,11 +29,23 @@ it('throws RecipientRefusedError when the recipient is refused permanently', asy
 
 it.each([
   ['the recipient is refused temporarily', { onRcptTo: createRefusingHandler(450) }],
+  ['authentication is required', { onRcptTo: createRefusingHandler(530) }],
+  ['relaying is denied', { onRcptTo: createRefusingHandler(554, '5.7.1 Relay access denied') }],
+  ['the sender is refused at RCPT TO', { onRcptTo: createRefusingHandler(550, '5.1.8 Sender address rejected') }],
   ['the sender is refused', { onMailFrom: createRefusingHandler(550) }],
 ])('throws the SMTP error when %s', async (_description, handlers) => {
   const smtpServer = await startSmtpServer(handlers);
 
   await expect(sendEmail(smtpServer)).rejects.toMatchObject({ code: 'EENVELOPE' });
+});
+
+it('omits the reply from the error when the content is refused', async () => {
+  const smtpServer = await startSmtpServer({
+    onData: (stream, session, callback) =>
+      stream.resume().on('end', () => createRefusingHandler(554, 'spam in 123456')(stream, session, callback)),
+  });
+
+  await expect(sendEmail(smtpServer)).rejects.toEqual(new Error('the SMTP server refused DATA with status 554'));
 });
 
 it('rejects when the server is not listening', async () => {

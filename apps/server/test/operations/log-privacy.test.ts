@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { simpleParser } from 'mailparser';
 import { expect, it, onTestFinished } from 'vitest';
 import { createUnsubscribeUrl } from '../../src/features/notifications/unsubscribe-links.ts';
 import { createApplication } from '../factories/application-factories.ts';
@@ -75,6 +76,20 @@ it.each([
 
   const output = await deployment.readOutput();
   expect(output.reports).toContain(expectedMessage);
+  expect(findPrivateData(output)).toEqual([]);
+});
+
+it('records no private data when the mail server’s error quotes the sign-in email', async () => {
+  const smtpServer = await startSmtpServer({
+    onData: async (stream, _session, callback) =>
+      callback(new Error(`spam in ${(await simpleParser(stream)).subject}`)),
+  });
+  const deployment = await startMonitoredDeployment({ apiVariables: { SMTP_URL: smtpServer.url } });
+
+  await deployment.createClient().post('/auth/challenges', { email: 'marek@example.com', locale: 'en' });
+
+  const output = await deployment.readOutput();
+  expect(output.logs).toContain('mail_unavailable');
   expect(findPrivateData(output)).toEqual([]);
 });
 
