@@ -7,7 +7,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
-import { getThreadPath } from './message-queries.ts';
+import { getThreadPath, useReadMarker } from './message-queries.ts';
 import { ThreadMessage } from './thread-message.tsx';
 import type { Thread } from './use-thread.ts';
 
@@ -17,7 +17,10 @@ const PREVIEW_MESSAGE_COUNT = 2;
 export function ThreadPreview({ application, thread }: { application: Application; thread: Thread }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { query, items, outbox } = thread;
+  const { query, items, unreadMessageIds, outbox } = thread;
+  // The read marker also covers every earlier message, so it is sent only if the preview shows all unread ones.
+  const showsAllUnread = unreadMessageIds.length <= PREVIEW_MESSAGE_COUNT;
+  useReadMarker(application.id, showsAllUnread ? unreadMessageIds[0] : undefined);
   const isOpen = application.threadStatus === 'open';
   if (!isOpen && items.length === 0) {
     return null;
@@ -26,7 +29,7 @@ export function ThreadPreview({ application, thread }: { application: Applicatio
   const showAllButton = items.length > PREVIEW_MESSAGE_COUNT && (
     <Button
       variant="link"
-      label={t('messages.showAll')}
+      label={showsAllUnread ? t('messages.showAll') : t('messages.unread', { count: unreadMessageIds.length })}
       onPress={() => router.navigate(getThreadPath(application.id))}
     />
   );

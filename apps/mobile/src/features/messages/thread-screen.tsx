@@ -19,6 +19,7 @@ import { useOtherParty } from '../applications/use-other-party.ts';
 import { SafetyMenu } from '../reports/safety-menu.tsx';
 import { MessageComposer } from './message-composer.tsx';
 import { MessageList } from './message-list.tsx';
+import { useReadMarker } from './message-queries.ts';
 import { useThread } from './use-thread.ts';
 
 /** A push opens the thread directly, so the application is not always the previous screen. */
@@ -48,6 +49,7 @@ export function ThreadScreen(): ReactNode {
   const application = query.data;
   const otherParty = useOtherParty(summary);
   const thread = useThread(applicationId, application?.threadStatus);
+  useReadMarker(applicationId, thread.unreadMessageIds[0]);
   const isOpen = application?.threadStatus === 'open';
 
   const footer = isOpen ? (

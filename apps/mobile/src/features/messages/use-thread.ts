@@ -9,7 +9,7 @@ import {
 import type { PagedQuery } from '../../api/use-api-query.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { useSession } from '../sign-in/use-session.ts';
-import { useMessagesQuery, useReadMarker } from './message-queries.ts';
+import { useMessagesQuery } from './message-queries.ts';
 import { type Outbox, type OutboxItem, useOutbox } from './use-outbox.ts';
 
 export type ThreadItem =
@@ -21,6 +21,8 @@ export interface Thread {
   query: PagedQuery<Message>;
   /** Newest first. */
   items: ThreadItem[];
+  /** Newest first. */
+  unreadMessageIds: string[];
   outbox: Outbox;
 }
 
@@ -35,7 +37,7 @@ function listAvailableReplies(
   return listReplyOptions(message).filter((option) => !hasPastDate(option, today));
 }
 
-/** Keeps a thread current and marks it as read. `threadStatus` is undefined until the application has loaded. */
+/** Keeps a thread current. `threadStatus` is undefined until the application has loaded. */
 export function useThread(applicationId: string, threadStatus: ThreadStatus | undefined): Thread {
   const userId = useSession()?.user.id;
   const today = getToday(useNow());
@@ -43,7 +45,9 @@ export function useThread(applicationId: string, threadStatus: ThreadStatus | un
   const query = useMessagesQuery(applicationId, isOpen);
   const messages = query.data ?? [];
   const outbox = useOutbox(applicationId, messages);
-  useReadMarker(applicationId, messages.find(({ senderId, readAt }) => senderId !== userId && readAt === null)?.id);
+  const unreadMessageIds = messages
+    .filter(({ senderId, readAt }) => senderId !== userId && readAt === null)
+    .map(({ id }) => id);
 
   const storedItems = messages.map((message, index): ThreadItem => {
     if (message.senderId === userId) {
@@ -56,5 +60,5 @@ export function useThread(applicationId: string, threadStatus: ThreadStatus | un
       replyOptions: isOpen ? listAvailableReplies(message, laterMessages, today) : [],
     };
   });
-  return { query, items: [...outbox.items, ...storedItems], outbox };
+  return { query, items: [...outbox.items, ...storedItems], unreadMessageIds, outbox };
 }
