@@ -1,5 +1,5 @@
+import { renderCvHtml } from '@fach/domain/cv/template/render-cv-html';
 import { FIFTEEN_JOB_CV, SPARSE_CV, TYPICAL_CV } from '@fach/fakes/phone/sample-cv-contents';
-import { renderCvHtml } from '@fach/mobile/src/features/cv/template/render-cv-html.ts';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { afterAll, expect, it } from 'vitest';
 import { launchChromium } from './launch-chromium.ts';

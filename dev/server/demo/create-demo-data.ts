@@ -2,6 +2,7 @@ import type { LocalDependencies } from '@fach/fakes/server/create-local-dependen
 import { createDemoApplications } from './demo-applications.ts';
 import { createDemoCandidateActivity } from './demo-candidate-activity.ts';
 import { createDemoCompanies } from './demo-companies.ts';
+import { createDemoCvs } from './demo-cvs.ts';
 import { createDemoFiles } from './demo-files.ts';
 import { createDemoJobAlerts } from './demo-job-alerts.ts';
 import { setClockHoursAgo } from './demo-marketplace.ts';
@@ -11,11 +12,12 @@ import { createDemoQualifications } from './demo-qualifications.ts';
 import { createDemoSavedOffers } from './demo-saved-offers.ts';
 import { createDemoTradespeople } from './demo-tradespeople.ts';
 import { createDemoVerifications } from './demo-verifications.ts';
+import { PLACEHOLDER_PRINTER } from './pdf-printers.ts';
 
 const ACCOUNT_AGE_HOURS = 40 * 24;
 
 /** Fills an empty database with an invented marketplace, through the server's own use cases. */
-export async function createDemoData(dependencies: LocalDependencies): Promise<void> {
+export async function createDemoData(dependencies: LocalDependencies, printer = PLACEHOLDER_PRINTER): Promise<void> {
   setClockHoursAgo(dependencies, ACCOUNT_AGE_HOURS);
   const companies = await createDemoCompanies(dependencies);
   const tradespeople = await createDemoTradespeople(dependencies);
@@ -27,6 +29,7 @@ export async function createDemoData(dependencies: LocalDependencies): Promise<v
   await createDemoCandidateActivity(dependencies, marketplace);
   await createDemoFiles(dependencies, marketplace);
   await createDemoQualifications(dependencies, marketplace);
+  await createDemoCvs(dependencies, marketplace, printer);
   await createDemoSavedOffers(dependencies, marketplace);
   await createDemoJobAlerts(dependencies, marketplace);
   await createDemoMessages(dependencies, marketplace);

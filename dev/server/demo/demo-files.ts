@@ -5,8 +5,6 @@ import { getToday } from '@fach/domain/dates/dates';
 import { addDuration } from '@fach/domain/dates/durations';
 import { createSamplePdf } from '@fach/fakes/phone/create-sample-pdf';
 import type { LocalDependencies } from '@fach/fakes/server/create-local-dependencies';
-import { attachCv } from '@fach/server/features/cv/cv-queries';
-import { uploadCv } from '@fach/server/features/cv/upload-cv';
 import { uploadDocument } from '@fach/server/features/documents/upload-document';
 import { uploadLogo } from '@fach/server/features/logos/upload-logo';
 import { drawDemoCertificate, drawDemoLogo } from './demo-images.ts';
@@ -39,12 +37,11 @@ async function createTradespersonFiles(
       requiresApplication: false,
     });
   }
-  await uploadCv(dependencies, id, samplePaths.pdf, { locale });
 }
 
 export async function createDemoFiles(
   dependencies: LocalDependencies,
-  { companies, tradespeople, applications }: DemoMarketplace,
+  { companies, tradespeople }: DemoMarketplace,
 ): Promise<void> {
   setClockHoursAgo(dependencies, FILE_AGE_HOURS);
   const directory = await mkdtemp(path.join(tmpdir(), 'fach-demo-'));
@@ -54,9 +51,6 @@ export async function createDemoFiles(
 
   for (const tradesperson of tradespeople) {
     await createTradespersonFiles(dependencies, tradesperson, samplePaths);
-  }
-  for (const { id, tradesperson } of applications) {
-    await attachCv(dependencies.database, id, tradesperson.id);
   }
   // Some companies have no logo, as in a real list.
   for (const [index, company] of companies.slice(0, -5).entries()) {

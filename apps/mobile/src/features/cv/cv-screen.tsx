@@ -1,3 +1,4 @@
+import { renderCvHtml } from '@fach/domain/cv/template/render-cv-html';
 import type { Locale } from '@fach/domain/locales/locales';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { SCREEN_PADDING } from '../../ui/theme.ts';
 import { CvActions } from './cv-actions.tsx';
 import { CvLanguagePicker } from './cv-language-picker.tsx';
 import { useCvQuery } from './cv-queries.ts';
-import { renderCvHtml } from './template/render-cv-html.ts';
 
 export function CvScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { hasCurrentCvFile } from '@fach/domain/cv/cv-rules';
 import type { OwnCv } from '@fach/domain/cv/cv-schemas';
+import { renderCvHtml } from '@fach/domain/cv/template/render-cv-html';
 import { buildCvFileName } from '@fach/domain/files/file-names';
 import type { Locale } from '@fach/domain/locales/locales';
 import { useIsOffline } from '../../api/use-is-offline.ts';
@@ -7,7 +8,6 @@ import { useDependencies } from '../../ports/dependencies.ts';
 import { useServices } from '../../services/services.ts';
 import { useFileTransfers } from '../files/use-file-transfers.ts';
 import { CV_PATH, CV_QUERY_KEY } from './cv-queries.ts';
-import { renderCvHtml } from './template/render-cv-html.ts';
 
 interface CvGenerator {
   /** Prints and stores the CV, unless the stored one is current and in `locale`. */

@@ -1,7 +1,9 @@
 import { type DocumentInput, documentKindSchema } from '@fach/domain/documents/document-schemas';
+import { getDocumentKindLabel } from '@fach/domain/documents/get-document-kind-label';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../i18n/use-locale.ts';
 import { ChoiceField } from '../../ui/forms/choice-field.tsx';
 import { DateField } from '../../ui/forms/date-field.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
@@ -11,9 +13,13 @@ import { SwitchRow } from '../../ui/switch-row.tsx';
 /** The fields that adding and editing a document share. Requires a `FormProvider`. */
 export function DocumentFields(): ReactNode {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { control } = useFormContext<DocumentInput>();
   const { field: requiresApplication } = useController({ control, name: 'requiresApplication' });
-  const kindOptions = documentKindSchema.options.map((kind) => ({ value: kind, label: t(`documents.kinds.${kind}`) }));
+  const kindOptions = documentKindSchema.options.map((kind) => ({
+    value: kind,
+    label: getDocumentKindLabel(kind, locale),
+  }));
   return (
     <>
       <TextField

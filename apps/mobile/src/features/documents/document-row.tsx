@@ -1,6 +1,7 @@
 import { formatDate } from '@fach/domain/dates/date-formats';
 import { getToday } from '@fach/domain/dates/dates';
 import type { Document } from '@fach/domain/documents/document-schemas';
+import { getDocumentKindLabel } from '@fach/domain/documents/get-document-kind-label';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale.ts';
@@ -20,7 +21,7 @@ export function DocumentRow({ document, action, children }: DocumentRowProps): R
   const now = useNow();
   const locale = useLocale();
   const { id, title, validUntil, thumbnailUrl } = document;
-  const kind = t(`documents.kinds.${document.kind}`);
+  const kind = getDocumentKindLabel(document.kind, locale);
   return (
     <FileRow
       resourcePath={`/documents/${id}`}

@@ -12,7 +12,6 @@ export const documents = {
   cameraDenied: 'Fach hat keinen Zugriff auf die Kamera. Erlauben Sie ihn in den Einstellungen Ihres Telefons.',
   title: 'Titel',
   kind: 'Art',
-  kinds: { certificate: 'Zertifikat', licence: 'Berechtigung', diploma: 'Zeugnis', other: 'Sonstiges' },
   validUntil: 'Gültig bis',
   kindWithExpiry: '{{kind}} · bis {{date}}',
   expired: 'Abgelaufen',

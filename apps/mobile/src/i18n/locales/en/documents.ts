@@ -12,7 +12,6 @@ export const documents = {
   cameraDenied: 'Fach has no access to the camera. Allow it in your phone’s settings.',
   title: 'Title',
   kind: 'Kind',
-  kinds: { certificate: 'Certificate', licence: 'Licence', diploma: 'Diploma', other: 'Other' },
   validUntil: 'Valid until',
   kindWithExpiry: '{{kind}} · until {{date}}',
   expired: 'Expired',

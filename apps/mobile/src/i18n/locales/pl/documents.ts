@@ -12,7 +12,6 @@ export const documents = {
   cameraDenied: 'Fach nie ma dostępu do aparatu. Zezwól na niego w ustawieniach telefonu.',
   title: 'Nazwa',
   kind: 'Rodzaj',
-  kinds: { certificate: 'Certyfikat', licence: 'Uprawnienia', diploma: 'Dyplom', other: 'Inny' },
   validUntil: 'Ważny do',
   kindWithExpiry: '{{kind}} · do {{date}}',
   expired: 'Wygasł',

@@ -1,7 +1,7 @@
-import type { CvContent } from '@fach/domain/cv/cv-schemas';
-import { formatDate } from '@fach/domain/dates/date-formats';
-import type { Locale } from '@fach/domain/locales/locales';
-import { formatLocation, getCountryLabel, getRegionCountry } from '@fach/domain/regions/regions';
+import { formatDate } from '../../dates/date-formats.ts';
+import type { Locale } from '../../locales/locales.ts';
+import { formatLocation, getCountryLabel, getRegionCountry } from '../../regions/regions.ts';
+import type { CvContent } from '../cv-schemas.ts';
 import { CV_TEXTS } from './cv-texts.ts';
 
 interface CvFact {

@@ -1,8 +1,8 @@
-import type { CvContent } from '@fach/domain/cv/cv-schemas';
-import type { Locale } from '@fach/domain/locales/locales';
-import { getTradeLabel } from '@fach/domain/trades/trades';
 import { html, raw } from 'hono/html';
 import type { HtmlEscapedString } from 'hono/utils/html';
+import type { Locale } from '../../locales/locales.ts';
+import { getTradeLabel } from '../../trades/trades.ts';
+import type { CvContent } from '../cv-schemas.ts';
 import { buildCvFacts } from './build-cv-facts.ts';
 import { buildCvSections, type CvEntry, type CvSection } from './build-cv-sections.ts';
 import { CV_STYLE_SHEET } from './cv-style-sheet.ts';

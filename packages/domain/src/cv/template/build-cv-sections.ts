@@ -1,13 +1,11 @@
-import type { CvContent } from '@fach/domain/cv/cv-schemas';
-import { formatPeriod } from '@fach/domain/entries/format-period';
-import { LANGUAGE_TAGS, type Locale } from '@fach/domain/locales/locales';
-import { getLanguageLabel, getLanguageLevelLabel } from '@fach/domain/qualifications/languages';
-import {
-  findOriginalQualificationName,
-  getQualificationLabel,
-} from '@fach/domain/qualifications/qualification-catalogue';
-import { getTradeLabel } from '@fach/domain/trades/trades';
 import { DateTime } from 'luxon';
+import { getDocumentKindLabel } from '../../documents/get-document-kind-label.ts';
+import { formatPeriod } from '../../entries/format-period.ts';
+import { LANGUAGE_TAGS, type Locale } from '../../locales/locales.ts';
+import { getLanguageLabel, getLanguageLevelLabel } from '../../qualifications/languages.ts';
+import { findOriginalQualificationName, getQualificationLabel } from '../../qualifications/qualification-catalogue.ts';
+import { getTradeLabel } from '../../trades/trades.ts';
+import type { CvContent } from '../cv-schemas.ts';
 import { CV_TEXTS } from './cv-texts.ts';
 
 export interface CvEntry {
@@ -71,7 +69,7 @@ export function buildCvSections(content: CvContent, locale: Locale): CvSection[]
     },
     {
       heading: texts.documents,
-      entries: content.documents.map(({ kind, title }) => ({ label: texts.documentKinds[kind], text: title })),
+      entries: content.documents.map(({ kind, title }) => ({ label: getDocumentKindLabel(kind, locale), text: title })),
     },
   ];
   return sections.filter((section) => section.entries.length > 0);

@@ -1,5 +1,6 @@
-import { getQualificationLabel } from '@fach/domain/qualifications/qualification-catalogue';
 import { SPARSE_CV, TYPICAL_CV } from '@fach/fakes/phone/sample-cv-contents';
+import { expect, it } from 'vitest';
+import { getQualificationLabel } from '../../qualifications/qualification-catalogue.ts';
 import { renderCvHtml } from './render-cv-html.ts';
 
 it.each([
