@@ -15,3 +15,5 @@ await server.listen({ host: config.HOST, port: config.PORT });
 await waitForShutdownSignal();
 await drainServer();
 await closeDependencies(dependencies);
+// An unanswered request to another service would keep the process alive.
+process.exit();

@@ -15,3 +15,5 @@ await waitForShutdownSignal();
 dependencies.logger.info('shutting down; waiting for the jobs in progress');
 await worker.stop();
 await closeDependencies(dependencies);
+// An unanswered request to another service would keep the process alive.
+process.exit();

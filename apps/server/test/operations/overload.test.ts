@@ -3,7 +3,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import { createDeployment } from './create-deployment.ts';
 import { listIntegrityViolations } from './list-integrity-violations.ts';
-import { countOutcomes, getMaxDurationMs, measureRequest } from './measure-request.ts';
+import { measureRequest } from './measure-request.ts';
 import { startFaultProxy } from './start-fault-proxy.ts';
 import { startMixedLoad } from './start-mixed-load.ts';
 
