@@ -65,7 +65,7 @@ function toLexeme(text: string): string {
 }
 
 /** No word starts with "#", so no keyword matches an attribute. */
-function toAttributeLexemes(name: AttributeName | 'language', values: AttributeValues): string[] {
+function toAttributeLexemes(name: AttributeName | 'language' | 'cityWord', values: AttributeValues): string[] {
   return [values ?? []]
     .flat()
     .filter((value) => value !== false)
@@ -81,18 +81,23 @@ function toPrefixQuery(word: string): string {
   return listShortPrefixes(word).includes(word) ? toLexeme(word) : `${toLexeme(word)}:*`;
 }
 
+/** Only a whole word matches the city, so that "MAG" does not find every offer in Magdeburg. */
+function toWordQueries(word: string): string[] {
+  return [toPrefixQuery(word), ...toAttributeLexemes('cityWord', word)];
+}
+
 function joinAlternatives(queries: string[]): string {
   return `(${queries.join(' | ')})`;
 }
 
 function toClauseQuery({ trades, wordGroups }: SearchClause): string {
-  const wordsQuery = wordGroups.map((words) => joinAlternatives(words.map(toPrefixQuery))).join(' & ');
+  const wordsQuery = wordGroups.map((words) => joinAlternatives(words.flatMap(toWordQueries))).join(' & ');
   return joinAlternatives([...toAttributeLexemes('trade', trades), wordsQuery]);
 }
 
 /** Returns the text form of the offer's `tsvector`. */
 export function buildSearchVector(offer: IndexedOffer): string {
-  const searchableTexts = [offer.title, offer.companyName, offer.city, offer.description, offer.requirements];
+  const searchableTexts = [offer.title, offer.companyName, offer.description, offer.requirements];
   const words = splitIntoWords(searchableTexts.join(' '));
   const attributes: Record<AttributeName, AttributeValues> = {
     ...offer,
@@ -109,6 +114,7 @@ export function buildSearchVector(offer: IndexedOffer): string {
     ...new Set([...words, ...words.flatMap(listShortPrefixes)].map(toLexeme)),
     ...ATTRIBUTE_NAMES.flatMap((name) => toAttributeLexemes(name, attributes[name])),
     ...toAttributeLexemes('language', languages),
+    ...toAttributeLexemes('cityWord', splitIntoWords(offer.city)),
   ].join(' ');
 }
 
