@@ -3,7 +3,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import { createDeployment } from './create-deployment.ts';
 import { listIntegrityViolations } from './list-integrity-violations.ts';
-import { measureRequest } from './measure-request.ts';
+import { countOutcomes, measureRequest } from './measure-request.ts';
 import { startFaultProxy } from './start-fault-proxy.ts';
 import { startMixedLoad } from './start-mixed-load.ts';
 
@@ -49,6 +49,7 @@ it('sheds ten times the load that it can serve with quick 503s and bounded memor
 
   const failures = [...results, ...load.results].filter((result) => result.outcome !== 'success');
   expect(new Set(failures.map((failure) => failure.status))).toEqual(new Set([503]));
+  expect(countOutcomes(failures)).toHaveProperty('server_overloaded');
   // Without load shedding, a request would fail only after waiting 3 seconds for a connection.
   expect(getMedianDurationMs(failures)).toBeLessThan(2000);
   expect((await readPeakMemoryMib(api.pid)) - initialMemoryMib).toBeLessThan(300);
