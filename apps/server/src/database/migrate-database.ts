@@ -5,11 +5,13 @@ import { FileMigrationProvider, Migrator } from 'kysely/migration';
 import { acquireLock } from './acquire-lock.ts';
 import { createDatabase } from './database.ts';
 
+const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
+
 /** Migrates the job queue and the application's tables, and returns the names of the applied migrations. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   await using database = createDatabase(databaseUrl, { timeoutSeconds: 0 });
-  const migrationFolder = path.join(import.meta.dirname, 'migrations');
-  const migrator = new Migrator({ db: database, provider: new FileMigrationProvider({ fs, path, migrationFolder }) });
+  const provider = new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_DIRECTORY });
+  const migrator = new Migrator({ db: database, provider });
 
   // This transaction only holds the lock, which lets several machines run the command at once.
   return await database.transaction().execute(async (transaction) => {

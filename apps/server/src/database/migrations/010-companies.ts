@@ -15,5 +15,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       contact_phone text,
       verified_at timestamptz(3)
     );
+    create unique index company_profiles_logo_index on company_profiles (logo_key) where logo_key is not null;
   `.execute(database);
 }
