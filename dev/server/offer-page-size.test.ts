@@ -1,7 +1,7 @@
 import { getRegionCurrency, MINOR_UNITS_PER_UNIT } from '@fach/domain/offers/money';
 import { createTestImage } from '@fach/server/test/create-test-image';
 import { createCompany } from '@fach/server/test/factories/company-factories';
-import { createUploadBody } from '@fach/server/test/factories/file-factories';
+import { putLogo } from '@fach/server/test/factories/file-factories';
 import { getSuccessBody } from '@fach/server/test/factories/get-success-body';
 import { createOffer, HOURLY_PAY } from '@fach/server/test/factories/offer-factories';
 import { createTradesperson } from '@fach/server/test/factories/profile-factories';
@@ -27,7 +27,7 @@ async function createDistinctOffer(index) {
   const { minHourlyPay, maxHourlyPay, ...text } = pickItem(OFFER_TEXTS, index);
   const company = await createCompany(server, { name });
   const logo = await createTestImage().png().toBuffer();
-  await getSuccessBody(company.client.put('/me/company-logo', createUploadBody(logo)));
+  await getSuccessBody(putLogo(company, logo));
   server.clock.advanceTime({ milliseconds: PUBLICATION_INTERVAL_MS });
   await createOffer(server, {
     ...text,

@@ -11,3 +11,7 @@ export async function waitForResponses({ queryClient }) {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   await flushQueryUpdates();
 }
+
+export function waitForMutations({ queryClient }) {
+  return waitFor(() => expect(queryClient.isMutating()).toBe(0));
+}

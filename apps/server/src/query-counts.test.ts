@@ -12,7 +12,12 @@ const server = await setUpTestServer();
 
 /** Adds one item to each list of `company` and `tradesperson`. */
 async function createListItems({ application, company, offer, tradesperson }, trade) {
-  const otherOffer = await createOffer(server, { company, trade });
+  const otherOffer = await createOffer(server, {
+    company,
+    trade,
+    requiredQualifications: ['iso_9606_1_141'],
+    requiredLanguages: [{ language: 'de', level: 'basic' }],
+  });
   await saveOffer(tradesperson, otherOffer);
   await createApplication(server, { company, offer: otherOffer, tradesperson });
 

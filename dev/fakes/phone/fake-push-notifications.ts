@@ -11,7 +11,7 @@ interface FakePushNotifications extends PushNotifications {
   tapPush: PushListener;
 }
 
-function subscribe<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -34,11 +34,11 @@ export function createFakePushNotifications(): FakePushNotifications {
     },
     openSystemSettings: () => Promise.resolve(),
     getToken: () => Promise.resolve({ token: fake.token, platform: 'android' }),
-    subscribeToTokenChanges: (listener) => subscribe(tokenListeners, listener),
-    subscribeToForegroundPushes: (listener) => subscribe(pushListeners, listener),
+    subscribeToTokenChanges: (listener) => addListener(tokenListeners, listener),
+    subscribeToForegroundPushes: (listener) => addListener(pushListeners, listener),
     subscribeToTaps(listener) {
       pendingTaps.splice(0).forEach((data) => listener(data));
-      return subscribe(tapListeners, listener);
+      return addListener(tapListeners, listener);
     },
     dismissPushes: () => Promise.resolve(),
 

@@ -53,3 +53,7 @@ export async function downloadFile(user, resourcePath) {
 export function listStoredKeys(server) {
   return readdir(server.fileDirectory);
 }
+
+export function putLogo(company, content) {
+  return company.client.put('/me/company-logo', createUploadBody(content));
+}

@@ -2,7 +2,7 @@ import { createTestImage } from '../create-test-image.ts';
 import { createApplication } from './application-factories.ts';
 import { createCompany } from './company-factories.ts';
 import { createEntry } from './entry-factories.ts';
-import { createCv, createDocument, createUploadBody } from './file-factories.ts';
+import { createCv, createDocument, putLogo } from './file-factories.ts';
 import { getSuccessBody } from './get-success-body.ts';
 import { createInvitation } from './invitation-factories.ts';
 import { createJobAlert } from './job-alert-factories.ts';
@@ -40,9 +40,7 @@ async function createPopulatedCompany(server) {
   const text = TEXT_MARKERS.company;
   const email = `${text}@example.com`;
   const company = await createCompany(server, { email, name: text, description: text, contactEmail: email });
-  await getSuccessBody(
-    company.client.put('/me/company-logo', createUploadBody(await createTestImage().png().toBuffer())),
-  );
+  await getSuccessBody(putLogo(company, await createTestImage().png().toBuffer()));
   await getSuccessBody(company.client.put('/me/verification', { registerNumber: text }));
   const offer = await createOffer(server, { company, description: text, requirements: text, payText: text });
   return { company, offer };

@@ -4,7 +4,7 @@ import { createSamplePdf } from '@fach/fakes/phone/create-sample-pdf';
 import { beforeEach, expect, it } from 'vitest';
 import { createTestImage } from '../create-test-image.ts';
 import { createCompany } from '../factories/company-factories.ts';
-import { createUploadBody, postDocument, putCv } from '../factories/file-factories.ts';
+import { postDocument, putCv, putLogo } from '../factories/file-factories.ts';
 import { createTradesperson } from '../factories/profile-factories.ts';
 import { createBlankPng } from './create-blank-png.ts';
 import { createDeployment } from './create-deployment.ts';
@@ -24,10 +24,6 @@ async function capMemory(pid) {
   const status = await readFile(`/proc/${pid}/status`, 'utf8');
   const initialBytes = Number(/VmData:\s+(\d+) kB/.exec(status)[1]) * 1024;
   execFileSync('prlimit', [`--pid=${pid}`, `--data=${initialBytes + MAX_MEMORY_GROWTH_BYTES}`]);
-}
-
-function putLogo(company, content) {
-  return company.client.put('/me/company-logo', createUploadBody(content));
 }
 
 function sendAtAndPastLimit(limit, sendRequest) {

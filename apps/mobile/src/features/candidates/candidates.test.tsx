@@ -2,11 +2,12 @@ import { createCompany } from '@fach/server/test/factories/company-factories';
 import { createEntry } from '@fach/server/test/factories/entry-factories';
 import { createCandidate, createSavedCandidate } from '@fach/server/test/factories/profile-factories';
 import { addQualification } from '@fach/server/test/factories/qualification-factories';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pickLocality } from '../../../test/pick-locality.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { fillField, pickOption, pressButton, pressTab } from '../../../test/user-actions.ts';
+import { waitForMutations } from '../../../test/wait-for-responses.ts';
 
 const server = setUpTestServer();
 
@@ -20,10 +21,6 @@ async function openSavedCandidates() {
   const { company, candidate } = await createSavedCandidate(server);
   const app = await renderApp(server, { user: company, path: '/saved-candidates' });
   return { ...app, company, candidate };
-}
-
-function waitForMutations({ queryClient }) {
-  return waitFor(() => expect(queryClient.isMutating()).toBe(0));
 }
 
 describe('search', () => {

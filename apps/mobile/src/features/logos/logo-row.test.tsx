@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createCompany } from '@fach/server/test/factories/company-factories';
-import { createUploadBody } from '@fach/server/test/factories/file-factories';
+import { putLogo } from '@fach/server/test/factories/file-factories';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -22,7 +22,7 @@ it('uploads a logo from the photo library', async () => {
 
 it('removes the logo', async () => {
   const user = await createCompany(server);
-  await user.client.put('/me/company-logo', createUploadBody(LOGO_CONTENT));
+  await putLogo(user, LOGO_CONTENT);
   await renderApp(server, { user, path: '/company' });
 
   await pressButton('Remove logo');

@@ -1,9 +1,10 @@
 import { createOffer, createOffers, saveOffer } from '@fach/server/test/factories/offer-factories';
 import { createTradesperson } from '@fach/server/test/factories/profile-factories';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { navigateBack, pressButton, pressTab } from '../../../test/user-actions.ts';
+import { waitForMutations } from '../../../test/wait-for-responses.ts';
 import * as offerCardModule from '../offers/offer-card.tsx';
 
 const server = setUpTestServer();
@@ -26,10 +27,6 @@ function delayRequest(device, request) {
   const { promise, resolve } = Promise.withResolvers();
   device.interceptors.set(request, (sendRequest) => promise.then(sendRequest));
   return () => act(() => resolve());
-}
-
-function waitForMutations({ queryClient }) {
-  return waitFor(() => expect(queryClient.isMutating()).toBe(0));
 }
 
 it('lists an offer under Saved after it was saved in Jobs', async () => {

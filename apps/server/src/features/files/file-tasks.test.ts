@@ -4,7 +4,7 @@ import path from 'node:path';
 import { expect, it } from 'vitest';
 import { createTestImage } from '../../../test/create-test-image.ts';
 import { createApplication } from '../../../test/factories/application-factories.ts';
-import { createCv, createDocument, createUploadBody, listStoredKeys } from '../../../test/factories/file-factories.ts';
+import { createCv, createDocument, listStoredKeys, putLogo } from '../../../test/factories/file-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -38,7 +38,7 @@ it('keeps a document, its thumbnail, a CV, an attached CV and a logo', async () 
   await createCv(tradesperson);
   const { company } = await createApplication(server, { tradesperson, attachCv: true });
   await createCv(tradesperson);
-  await company.client.put('/me/company-logo', createUploadBody(image));
+  await putLogo(company, image);
   server.clock.advanceTime({ days: 2 });
 
   await server.runTask('purge_orphaned_files');

@@ -3,22 +3,13 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { createTestImage } from '../../../test/create-test-image.ts';
 import { createCompany } from '../../../test/factories/company-factories.ts';
-import {
-  createDocument,
-  createUploadBody,
-  downloadUrl,
-  listStoredKeys,
-} from '../../../test/factories/file-factories.ts';
+import { createDocument, downloadUrl, listStoredKeys, putLogo } from '../../../test/factories/file-factories.ts';
 import { getSuccessBody } from '../../../test/factories/get-success-body.ts';
 import { createOffer } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();
-
-function putLogo(company, content) {
-  return company.client.put('/me/company-logo', createUploadBody(content));
-}
 
 /** Returns the logo's URL. */
 async function createLogo(company) {

@@ -1,32 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { REQUIRED_COMPANY_FIELDS } from '@fach/domain/companies/company-schemas';
 import { getOfferExpiry } from '@fach/domain/offers/offer-expiry';
 import type { NewOffer } from '@fach/domain/offers/offer-schemas';
-import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limits.ts';
 import { trackEvent } from '../accounts/track-event.ts';
+import { requireCompanyProfile } from '../companies/require-company-profile.ts';
 import { enqueueAlertMatching } from '../job-alerts/job-alert-tasks.ts';
 import { indexOffer } from '../offer-search/index-offers.ts';
 import { requireOwnOffer } from './offer-queries.ts';
 import { toOfferColumns } from './to-offer-columns.ts';
 
 const OFFER_LIMIT: RateLimit = { name: 'offers_per_day', maxCount: 100, window: { days: 1 } };
-
-async function requireCompanyProfile(transaction: Database, companyId: string): Promise<void> {
-  const profile = await transaction
-    .selectFrom('companyProfiles')
-    .select('userId')
-    .where('userId', '=', companyId)
-    .forShare()
-    .executeTakeFirst();
-  if (!profile) {
-    throw new ApiError('profile_incomplete', `company ${companyId} has no profile`, {
-      missingFields: REQUIRED_COMPANY_FIELDS,
-    });
-  }
-}
 
 /** Returns the offer's id. Repeating a request with the same `id` creates nothing. */
 export async function publishOffer(dependencies: Dependencies, companyId: string, newOffer: NewOffer): Promise<string> {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { REQUIRED_COMPANY_FIELDS } from '@fach/domain/companies/company-schemas';
 import { hasCompanyIdentifier, type VerificationInput } from '@fach/domain/verifications/verification-schemas';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../dependencies.ts';
-import { ApiError, createFieldError } from '../../http/api-error.ts';
+import { createFieldError } from '../../http/api-error.ts';
+import { requireCompanyProfile } from '../companies/require-company-profile.ts';
 
 // A repeated request keeps its id and its position in the queue.
 const IS_NEW_REQUEST = sql<boolean>`(
@@ -18,18 +18,7 @@ export async function requestVerification(
   input: VerificationInput,
 ): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
-    // The row lock serializes this with a concurrent profile change or approval.
-    const profile = await transaction
-      .selectFrom('companyProfiles')
-      .select(['taxId', 'verifiedAt'])
-      .where('userId', '=', companyId)
-      .forShare()
-      .executeTakeFirst();
-    if (!profile) {
-      throw new ApiError('profile_incomplete', `company ${companyId} has no profile`, {
-        missingFields: REQUIRED_COMPANY_FIELDS,
-      });
-    }
+    const profile = await requireCompanyProfile(transaction, companyId);
     if (profile.verifiedAt !== null) {
       return;
     }
