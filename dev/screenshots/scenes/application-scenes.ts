@@ -62,6 +62,7 @@ export const SCENES: Scene[] = [
     email: germanCompany,
     arrange: withButtonPresses(openShortlistedApplication, /Reject|Absagen|Odrzuć/),
   },
+  { name: 'applicant-note', email: germanCompany, arrange: (context) => openShortlistedApplication(context, '/note') },
   { name: 'thread', email: germanCompany, arrange: openThread },
   { name: 'templates', email: tradesperson, arrange: withButtonPresses(openThread, TEMPLATES_BUTTON) },
   {

@@ -32,12 +32,22 @@ export const SCENES: Scene[] = [
     arrange: (context) => openFirstOffer(context, '/me/offers', (offer) => `/offers/${offer.id}/duplicate`),
   },
   {
-    name: 'close-offer',
+    name: 'offer-menu',
     email: DEMO_EMAILS.germanCompany,
     arrange: async (context) => {
       await openFirstOffer(context, '/me/offers', (offer) => `/offers/${offer.id}/manage`);
-      await context.page.getByRole('button', { name: /^(Close offer|Schließen|Zamknij ofertę)$/ }).click();
+      await context.page.getByRole('button', { name: /More options|Weitere Optionen|Więcej opcji/ }).click();
     },
+  },
+  {
+    name: 'edit-offer',
+    email: DEMO_EMAILS.germanCompany,
+    arrange: (context) => openFirstOffer(context, '/me/offers', (offer) => `/offers/${offer.id}/edit`),
+  },
+  {
+    name: 'close-offer',
+    email: DEMO_EMAILS.germanCompany,
+    arrange: (context) => openFirstOffer(context, '/me/offers', (offer) => `/offers/${offer.id}/close`),
   },
   { name: 'company-profile', email: DEMO_EMAILS.germanCompany, path: '/company' },
   { name: 'company-form', email: DEMO_EMAILS.germanCompany, path: '/company/edit' },

@@ -6,6 +6,11 @@ async function openExperienceForm({ page, listItems }: SceneContext): Promise<vo
   await page.goto(`/profile/experience/${entry.id}`);
 }
 
+async function openEducationForm({ page, listItems }: SceneContext): Promise<void> {
+  const [entry] = await listItems('/me/education-entries');
+  await page.goto(`/profile/education/${entry.id}`);
+}
+
 async function openSavedCandidate({ page, listItems }: SceneContext): Promise<void> {
   const [candidate] = await listItems('/saved-candidates');
   await page.goto(`/candidates/${candidate.id}`);
@@ -16,6 +21,7 @@ export const SCENES: Scene[] = [
   { name: 'profile-form', email: DEMO_EMAILS.tradesperson, path: '/profile/edit' },
   { name: 'languages-form', email: DEMO_EMAILS.tradesperson, path: '/profile/languages' },
   { name: 'experience-form', email: DEMO_EMAILS.tradesperson, arrange: openExperienceForm },
+  { name: 'education-form', email: DEMO_EMAILS.tradesperson, arrange: openEducationForm },
   { name: 'visibility', email: DEMO_EMAILS.tradesperson, path: '/profile/visibility' },
   { name: 'candidate-search', email: DEMO_EMAILS.germanCompany, path: '/search' },
   { name: 'candidate', email: DEMO_EMAILS.germanCompany, arrange: openSavedCandidate },

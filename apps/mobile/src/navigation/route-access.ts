@@ -47,6 +47,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
       'candidates/[id]',
       'company/edit',
       'company/verification',
+      'offers/[id]/close',
       'offers/[id]/duplicate',
       'offers/[id]/edit',
       'offers/[id]/manage',

@@ -12,13 +12,13 @@ export function ContactCard({ phone, email }: { phone: string | null; email: str
   return (
     <ListCard>
       {phone && (
-        <ListRow icon={Phone} title={phone} subtitle={t('common.call')} onPress={() => openUrl(`tel:${phone}`)} />
+        <ListRow icon={Phone} title={t('common.call')} subtitle={phone} onPress={() => openUrl(`tel:${phone}`)} />
       )}
       {email && (
         <ListRow
           icon={Mail}
-          title={email}
-          subtitle={t('common.sendEmail')}
+          title={t('common.sendEmail')}
+          subtitle={email}
           onPress={() => openUrl(`mailto:${email}`)}
         />
       )}

@@ -24,7 +24,7 @@ interface OptionRowProps extends ActionProps {
 export function OptionRow({ role, label, description, isChecked, ...props }: OptionRowProps): ReactNode {
   return (
     <Touchable {...props} role={role} aria-label={label} accessibilityHint={description} aria-checked={isChecked}>
-      <Row gap={12} style={{ minHeight: MIN_TOUCH_SIZE, paddingVertical: 4 }}>
+      <Row gap={12} style={{ minHeight: MIN_TOUCH_SIZE, paddingVertical: 8 }}>
         <Icon
           source={isChecked ? ICONS[role].checked : ICONS[role].unchecked}
           color={isChecked ? 'primary' : 'inputBorder'}

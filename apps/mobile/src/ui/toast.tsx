@@ -6,6 +6,9 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Notice } from './notice.tsx';
 import { CONTROL_RADIUS, SCREEN_PADDING } from './theme.ts';
 
+// Keeps the header's back button and actions uncovered.
+const TOAST_TOP_OFFSET = 60;
+
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1 = '' }) => (
     <View style={styles.toast}>
@@ -27,7 +30,7 @@ export function showToast(type: 'success' | 'error', message: string): void {
 /** A native modal covers the root host, so each modal mounts its own. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOAST_TOP_OFFSET} />;
 }
 
 const styles = StyleSheet.create({

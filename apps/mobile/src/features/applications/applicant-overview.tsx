@@ -19,7 +19,7 @@ function ApplicantBadges({ application }: { application: ApplicationSummary }): 
       {openedAt === null && isPendingStatus(status) && <Badge tone="info" label={t('applications.unopened')} />}
       {status !== 'submitted' && <StatusBadge status={status} />}
       <UnreadBadge count={unreadMessageCount} />
-      <MatchBadge match={requirementMatch} />
+      <MatchBadge match={requirementMatch} showsExpired />
     </>
   );
 }

@@ -12,7 +12,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SentInvitationList } from '../invitations/sent-invitation-list.tsx';
-import { OfferManagementCard } from '../offers/offer-management-card.tsx';
+import { OfferManagementBar } from '../offers/offer-management-bar.tsx';
 import { useOfferQuery } from '../offers/offer-queries.ts';
 import { ApplicantCard } from './applicant-card.tsx';
 import { type ApplicantFilter, ApplicantFilterBar, applicantFilterSchema } from './applicant-filter-bar.tsx';
@@ -89,7 +89,7 @@ export function ApplicantsScreen(): ReactNode {
           key={filter}
           query={applicantsQuery}
           onRefresh={countsQuery.refetch}
-          header={offer && filter === 'all' && <OfferManagementCard offer={offer} />}
+          header={offer && filter === 'all' && <OfferManagementBar offer={offer} />}
           renderItem={renderApplicant}
           emptyState={<NoApplicants isFiltered={filter !== 'all'} onReset={() => changeFilter('all')} />}
         />

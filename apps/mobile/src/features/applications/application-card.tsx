@@ -19,13 +19,13 @@ export function ApplicationCard({ application }: { application: ApplicationSumma
   return (
     <Card onPress={() => router.navigate(`/applications/${application.id}`)}>
       <CompanyHeader company={offer.company} offerTitle={offer.title} />
-      <Row>
+      <Row align="flex-start">
         <Row isWrapping isFlexible>
           <StatusBadge status={application.status} />
           <UnreadBadge count={application.unreadMessageCount} />
           {offer.status === 'closed' && <Badge label={t('applications.offerClosed')} />}
         </Row>
-        <Text variant="detail" color="textMuted">
+        <Text variant="detail" color="textMuted" style={{ paddingTop: 4 }}>
           {formatAge(application.updatedAt)}
         </Text>
       </Row>

@@ -1,6 +1,5 @@
 import type { OfferSummary } from '@fach/domain/offers/offer-schemas';
 import { useRouter } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
@@ -27,7 +26,7 @@ export function ApplyButton({ offer, applicationId }: ApplyButtonProps): ReactNo
   if (applicationId) {
     return (
       <Row isWrapping>
-        <Button isFlexible icon={Check} label={t('applications.applied')} disabled onPress={openApplySheet} />
+        <Button isFlexible label={t('applications.applied')} disabled onPress={openApplySheet} />
         <Button
           isFlexible
           variant="primary"

@@ -8,11 +8,12 @@ import { Avatar } from '../../ui/avatar.tsx';
 import { Badge } from '../../ui/badge.tsx';
 import { CardHeader } from '../../ui/card-header.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
 
 interface CandidateOverviewProps {
   candidate: Omit<CandidateSummary, 'isSaved' | 'experienceYears'> & { experienceYears?: number };
   hasCornerAction?: boolean;
-  /** Badges that precede the availability and the trades. */
+  /** Badges that precede the availability. */
   children?: ReactNode;
 }
 
@@ -21,6 +22,8 @@ export function CandidateOverview({ candidate, hasCornerAction, children }: Cand
   const { t } = useTranslation();
   const locale = useLocale();
   const { displayName, headline, city, availability, availableFrom, trades, experienceYears = 0 } = candidate;
+  const tradesText = trades.map((trade) => getTradeLabel(trade, locale)).join(', ');
+  const experienceText = experienceYears > 0 && t('candidates.experienceYears', { count: experienceYears });
   return (
     <>
       <CardHeader
@@ -29,6 +32,7 @@ export function CandidateOverview({ candidate, hasCornerAction, children }: Cand
         subtitle={[headline, city].filter(Boolean).join(' · ')}
         hasCornerAction={hasCornerAction}
       />
+      <Text variant="detail">{[tradesText, experienceText].filter(Boolean).join(' · ')}</Text>
       <Row isWrapping>
         {children}
         {availability && (
@@ -41,10 +45,6 @@ export function CandidateOverview({ candidate, hasCornerAction, children }: Cand
             }
           />
         )}
-        {trades.map((trade) => (
-          <Badge key={trade} label={getTradeLabel(trade, locale)} />
-        ))}
-        {experienceYears > 0 && <Badge label={t('candidates.experienceYears', { count: experienceYears })} />}
       </Row>
     </>
   );

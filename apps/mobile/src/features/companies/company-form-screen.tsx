@@ -36,7 +36,7 @@ function CompanyForm({ profile }: { profile: CompanyProfile | null }): ReactNode
 
   return (
     <FormScreen
-      title={t('companies.edit')}
+      title={t(profile ? 'companies.edit' : 'companies.setup.action')}
       submitLabel={t('common.save')}
       form={form}
       onSubmit={saveProfile.mutateAsync}

@@ -55,11 +55,11 @@ function CompanyProfileCards({ profile, verification }: CompanyProfileCardsProps
         <VerificationRow status={verification?.status} />
       </ListCard>
       <ListCard>
-        <ListRow icon={Mail} title={profile.contactEmail} subtitle={t('companies.fields.contactEmail')} />
+        <ListRow icon={Mail} title={t('companies.fields.contactEmail')} subtitle={profile.contactEmail} />
         {profile.contactPhone && (
-          <ListRow icon={Phone} title={profile.contactPhone} subtitle={t('companies.fields.contactPhone')} />
+          <ListRow icon={Phone} title={t('companies.fields.contactPhone')} subtitle={profile.contactPhone} />
         )}
-        {profile.taxId && <ListRow icon={Hash} title={profile.taxId} subtitle={t('companies.fields.taxId')} />}
+        {profile.taxId && <ListRow icon={Hash} title={t('companies.fields.taxId')} subtitle={profile.taxId} />}
       </ListCard>
     </>
   );

@@ -34,7 +34,9 @@ export function OwnEntriesSection({ kind }: { kind: EntryKind }): ReactNode {
             <EntryList entries={entries} onPressEntry={(entryId) => openEntryForm(kind, entryId)} />
           ) : (
             <Card>
-              <Text color="textMuted">{t(`entries.${kind}.empty`)}</Text>
+              <Text variant="detail" color="textMuted">
+                {t(`entries.${kind}.empty`)}
+              </Text>
             </Card>
           )
         }

@@ -1,4 +1,3 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
@@ -11,7 +10,6 @@ export function InviteButton({ candidateId }: { candidateId: string }): ReactNod
     <>
       <Button
         variant="accent"
-        icon={UserPlus}
         label={t('invitations.inviteToApply')}
         requiresConnection
         onPress={() => setIsOpen(true)}

@@ -1,7 +1,7 @@
 import { createUser } from '@fach/server/test/factories/account-factories';
 import { createCompany } from '@fach/server/test/factories/company-factories';
 import { createOffer, HOURLY_PAY, WORK_CONDITIONS } from '@fach/server/test/factories/offer-factories';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillRequiredOfferFields } from '../../../test/fill-required-offer-fields.ts';
 import { pickLocality } from '../../../test/pick-locality.ts';
 import { renderApp } from '../../../test/render-app.tsx';
@@ -37,6 +37,17 @@ it('leads a company without a profile through its set-up to the offer form', asy
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Publish offer' })).toBeVisible();
+});
+
+it('hides the validation notice when every field is corrected', async () => {
+  await fillNewOffer();
+  await fillField('Title', '');
+  await pressButton('Publish offer');
+  await screen.findByText('Check the marked fields.');
+
+  await fillField('Title', 'Welder TIG');
+
+  await waitFor(() => expect(screen.queryByText('Check the marked fields.')).toBeNull());
 });
 
 it('names the limit under a title that is too short', async () => {
@@ -99,7 +110,8 @@ it('duplicates an offer with all its terms', async () => {
   const original = await createOffer(server, { company, ...terms });
   await renderApp(server, { user: company, path: `/offers/${original.id}/manage` });
 
-  await pressButton('Duplicate');
+  await pressButton('More options');
+  await pressButton('Duplicate offer');
   const copy = await publishOffer(company);
 
   expect(copy.id).not.toBe(original.id);
@@ -181,11 +193,11 @@ it('shows an edit in the list after going back', async () => {
   await createOffer(server, { company });
   await renderApp(server, { user: company });
   await pressButton(/Welder MIG\/MAG/);
-  await pressButton('Edit');
+  await pressButton('Edit offer');
 
   await fillField('Title', 'Welder TIG');
   await pressButton('Save');
-  await screen.findByRole('button', { name: 'Edit' });
+  await screen.findByRole('button', { name: 'Edit offer' });
   await navigateBack();
 
   expect(await screen.findByRole('button', { name: /Welder TIG/ })).toBeVisible();

@@ -13,6 +13,7 @@ it('rejects the waiting applicants on request when the offer closes', async () =
   const { application, company, offer } = await createApplication(server);
   await renderApp(server, { user: company, path: `/offers/${offer.id}/manage` });
 
+  await pressButton('More options');
   await pressButton('Close offer');
   await fireEvent(screen.getByLabelText('Reject those still waiting'), 'valueChange', true);
   await pressButton('Close and reject');

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../api/use-show-error.ts';
@@ -35,6 +36,7 @@ export function DeleteQualificationButton({ code, onConfirm }: DeleteQualificati
   return (
     <Button
       variant="danger"
+      icon={Trash}
       label={t('common.delete')}
       requiresConnection
       isLoading={deleteMutation.isPending}

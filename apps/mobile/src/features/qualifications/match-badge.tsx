@@ -18,8 +18,14 @@ export function MatchCountBadge({ match: { metCount, totalCount } }: { match: Re
   );
 }
 
-/** The count, followed by a badge for each comparable or expired requirement. It belongs in a wrapping `Row`. */
-export function MatchBadge({ match }: { match: RequirementMatch | null }): ReactNode {
+interface MatchBadgeProps {
+  match: RequirementMatch | null;
+  /** Adds a badge for each expired requirement. */
+  showsExpired?: boolean;
+}
+
+/** The count, followed by a badge for each comparable requirement. It belongs in a wrapping `Row`. */
+export function MatchBadge({ match, showsExpired = false }: MatchBadgeProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   if (!match || match.totalCount === 0) {
@@ -30,7 +36,7 @@ export function MatchBadge({ match }: { match: RequirementMatch | null }): React
     <>
       <MatchCountBadge match={match} />
       {match.requirements
-        .filter(({ status }) => status === 'comparable' || status === 'expired')
+        .filter(({ status }) => status === 'comparable' || (showsExpired && status === 'expired'))
         .map(({ code, status }) => (
           <Badge
             key={code}

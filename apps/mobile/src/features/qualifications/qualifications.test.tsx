@@ -48,6 +48,24 @@ describe('a Polish welder and a German company', () => {
     expect(screen.getByText('Vergleichbar: Staplerschein (Deutschland)')).toBeVisible();
   });
 
+  it('the offer card names no expired requirement', async () => {
+    await createWeldingOffer(['scc_operative']);
+
+    await renderApp(server, { user: welder });
+
+    expect(await screen.findByText('Spełniasz 1 z 2')).toBeVisible();
+    expect(screen.queryByText(/SCC/)).toBeNull();
+  });
+
+  it('the applicant card names an expired requirement', async () => {
+    const offer = await createWeldingOffer(['scc_operative']);
+    await createApplication(server, { company, offer, tradesperson: welder });
+
+    await renderApp(server, { user: company, path: `/offers/${offer.id}/manage` });
+
+    expect(await screen.findByText(/^Abgelaufen: SCC/)).toBeVisible();
+  });
+
   it('the welder reads all four statuses on the offer in Polish', async () => {
     const offer = await createWeldingOffer(['iso_9606_1_141', 'staplerschein', 'scc_operative', 'vt2']);
 

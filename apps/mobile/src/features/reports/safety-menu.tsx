@@ -44,7 +44,7 @@ export function SafetyMenu({ target, user }: SafetyMenuProps): ReactNode {
 
   return (
     <>
-      <IconButton icon={EllipsisVertical} label={t('reports.menu')} onPress={() => setIsOpen(true)} />
+      <IconButton icon={EllipsisVertical} label={t('common.moreOptions')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ActionMenu onClose={() => setIsOpen(false)}>
           <ListRow icon={Flag} title={t(`reports.titles.${target.targetType}`)} onPress={handleReport} />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/api-errors.ts';
@@ -16,13 +16,23 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmission {
   const { t } = useTranslation();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [requestErrorMessage, setRequestErrorMessage] = useState<string>();
+  const [hasInvalidFields, setHasInvalidFields] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   // The second press of a double tap can arrive before the render that disables the button.
   const isSubmittingRef = useRef(false);
 
+  useEffect(() => {
+    return form.subscribe({
+      formState: { errors: true },
+      callback: ({ errors = {} }) => {
+        if (Object.keys(errors).length === 0) setHasInvalidFields(false);
+      },
+    });
+  }, [form]);
+
   function showRequestError(error: unknown): void {
-    setErrorMessage(getErrorMessage(error, t));
+    setRequestErrorMessage(getErrorMessage(error, t));
     const fieldErrors = error instanceof ApiError ? error.problem.errors : undefined;
     for (const fieldError of fieldErrors ?? []) {
       form.setError(
@@ -39,10 +49,10 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     }
     isSubmittingRef.current = true;
     setIsSubmitting(true);
-    setErrorMessage(undefined);
+    setRequestErrorMessage(undefined);
     const validateAndSubmit = form.handleSubmit(
       (values) => onSubmit(values),
-      () => setErrorMessage(t('errors.codes.validation_failed')),
+      () => setHasInvalidFields(true),
     );
     void validateAndSubmit()
       .catch(showRequestError)
@@ -52,5 +62,6 @@ export function useFormSubmission<Input extends FieldValues, Output>(
       });
   }
 
+  const errorMessage = requestErrorMessage ?? (hasInvalidFields ? t('errors.codes.validation_failed') : undefined);
   return { submitForm, isSubmitting, errorMessage };
 }

@@ -1,8 +1,7 @@
 export const applications = {
   apply: 'Bewerben',
   applied: 'Beworben',
-  viewStatus: 'Zum Status',
-  viewOffer: 'Ansehen',
+  viewStatus: 'Status',
   yourApplication: 'Ihre Bewerbung',
   send: 'Bewerbung senden',
   sentToast: 'Ihre Bewerbung wurde gesendet.',
@@ -28,7 +27,7 @@ export const applications = {
   selected: 'Ausgewählt: {{number}}',
   filters: {
     all: 'Alle',
-    submitted: 'Offen',
+    submitted: 'Wartend',
     shortlisted: 'Engere Wahl',
     accepted: 'Zugesagt',
     rejected: 'Abgesagt',
@@ -54,7 +53,7 @@ export const applications = {
     missing_qualification: 'Ein erforderlicher Nachweis fehlt',
     insufficient_experience: 'Die Arbeit erfordert mehr Erfahrung',
     language_skills: 'Die Arbeit erfordert bessere Sprachkenntnisse',
-    availability: 'Der Starttermin passt nicht',
+    availability: 'Der Arbeitsbeginn passt nicht',
     offer_closed: 'Die Suche für dieses Angebot ist beendet',
   },
   noApplicants: {

@@ -5,7 +5,7 @@ export const common = {
   continue: 'Weiter',
   done: 'Fertig',
   add: 'Hinzufügen',
-  edit: 'Bearbeiten',
+  moreOptions: 'Weitere Optionen',
   delete: 'Löschen',
   retry: 'Erneut versuchen',
   clear: 'Leeren',

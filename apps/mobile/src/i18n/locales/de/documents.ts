@@ -9,7 +9,7 @@ export const documents = {
   fileHint: 'PDF, JPEG oder PNG, bis {{megabytes}} MB. Laden Sie keinen Ausweis oder Pass hoch.',
   photo: 'Foto',
   sources: { camera: 'Foto aufnehmen', library: 'Foto auswählen', files: 'Datei auswählen' },
-  cameraDenied: 'Fach hat keinen Zugriff auf die Kamera. Erlauben Sie ihn in den Einstellungen Ihres Telefons.',
+  cameraDenied: 'Fach hat keinen Zugriff auf die Kamera. Erlauben Sie ihn in den Handy-Einstellungen.',
   title: 'Titel',
   kind: 'Art',
   validUntil: 'Gültig bis',

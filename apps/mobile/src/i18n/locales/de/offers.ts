@@ -4,7 +4,7 @@ export const offers = {
   publish: 'Veröffentlichen',
   publishedToast: 'Ihr Angebot ist veröffentlicht.',
   published: 'Veröffentlicht: {{age}}',
-  close: 'Schließen',
+  close: 'Angebot schließen',
   closing: {
     title: 'Angebot schließen?',
     message: 'Es verschwindet aus der Suche und nimmt keine Bewerbungen mehr an. Sie können es später wieder öffnen.',
@@ -15,7 +15,8 @@ export const offers = {
     confirm: 'Ohne Absagen schließen',
     confirmAndReject: 'Schließen und absagen',
   },
-  duplicate: 'Kopieren',
+  view: 'Angebot ansehen',
+  duplicate: 'Angebot kopieren',
   extend: 'Angebot verlängern',
   extendedToast: 'Ihr Angebot ist die nächsten {{dayCount}} Tage offen.',
   openUntil: 'Offen bis {{date}}',

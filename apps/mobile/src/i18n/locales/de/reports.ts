@@ -1,5 +1,4 @@
 export const reports = {
-  menu: 'Weitere Optionen',
   send: 'Meldung senden',
   sentToast: 'Danke. Wir prüfen Ihre Meldung.',
   detailsHint: 'Beschreiben Sie, was passiert ist und gegebenenfalls, warum es rechtswidrig ist.',

@@ -2,7 +2,6 @@ export const applications = {
   apply: 'Apply',
   applied: 'Applied',
   viewStatus: 'View status',
-  viewOffer: 'View',
   yourApplication: 'Your application',
   send: 'Send application',
   sentToast: 'Your application is sent.',

@@ -5,7 +5,7 @@ export const common = {
   continue: 'Continue',
   done: 'Done',
   add: 'Add',
-  edit: 'Edit',
+  moreOptions: 'More options',
   delete: 'Delete',
   retry: 'Retry',
   clear: 'Clear',

@@ -1,5 +1,4 @@
 export const reports = {
-  menu: 'More options',
   send: 'Send report',
   sentToast: 'Thank you. We will review your report.',
   detailsHint: 'Say what happened and, if it is illegal, why.',

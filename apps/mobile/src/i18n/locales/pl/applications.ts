@@ -1,8 +1,7 @@
 export const applications = {
   apply: 'Aplikuj',
   applied: 'Wysłano',
-  viewStatus: 'Zobacz status',
-  viewOffer: 'Podgląd',
+  viewStatus: 'Status',
   yourApplication: 'Twoja aplikacja',
   send: 'Wyślij aplikację',
   sentToast: 'Aplikacja została wysłana.',

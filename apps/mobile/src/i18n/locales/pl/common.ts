@@ -5,7 +5,7 @@ export const common = {
   continue: 'Dalej',
   done: 'Gotowe',
   add: 'Dodaj',
-  edit: 'Edytuj',
+  moreOptions: 'Więcej opcji',
   delete: 'Usuń',
   retry: 'Spróbuj ponownie',
   clear: 'Wyczyść',

@@ -1,5 +1,4 @@
 export const reports = {
-  menu: 'Więcej opcji',
   send: 'Wyślij zgłoszenie',
   sentToast: 'Dziękujemy. Sprawdzimy Twoje zgłoszenie.',
   detailsHint: 'Opisz, co się stało, a jeśli to niezgodne z prawem – dlaczego.',

@@ -1,0 +1,1 @@
+export { CloseOfferScreen as default } from '../../../features/offers/close-offer-screen.tsx';
