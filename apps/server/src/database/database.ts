@@ -12,6 +12,10 @@ const RECONNECT_DELAY_SECONDS = 0.25;
 const CONNECT_TIMEOUT_SECONDS = 3;
 const DEFAULT_TIMEOUT_SECONDS = 3;
 
+// With the default random_page_cost, which assumes a spinning disk, some lists are sorted and not read in order.
+// With the default work_mem, the bitmap of a search becomes lossy.
+export const PLANNER_SETTINGS = { jit: 'off', random_page_cost: 1.1, work_mem: '32MB' };
+
 interface DatabaseOptions {
   /** Limits a statement, and the wait for a connection. 0 disables both limits. */
   timeoutSeconds?: number;
@@ -25,8 +29,7 @@ function toIsoTimestamp(timestamp: string | Date): string {
 export function createDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
   const { timeoutSeconds = DEFAULT_TIMEOUT_SECONDS, connectionQueue = { length: 0 } } = options;
   const pool = postgres(databaseUrl, {
-    // With the default random_page_cost, which assumes a spinning disk, some lists are sorted and not read in order.
-    connection: { statement_timeout: timeoutSeconds * 1000, TimeZone: 'UTC', jit: 'off', random_page_cost: 1.1 },
+    connection: { statement_timeout: timeoutSeconds * 1000, TimeZone: 'UTC', ...PLANNER_SETTINGS },
     connect_timeout: CONNECT_TIMEOUT_SECONDS,
     queue_timeout: timeoutSeconds,
     // statement_timeout needs a server that responds; these two end the wait for one that does not.

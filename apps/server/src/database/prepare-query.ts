@@ -9,6 +9,7 @@ function toPlaceholder(name: string): string {
 /**
  * For the busiest queries, where building the SQL costs as much as running it. `buildQuery` runs once for each
  * combination of defined parameters and receives placeholders, so it may only bind a parameter or test its presence.
+ * It must not read the clock, or any variable but PUBLIC_URL: the first value would be kept.
  */
 export function prepareQuery<Parameters extends Record<string, string | undefined>, Row>(
   buildQuery: (context: QueryContext, parameters: Parameters) => Compilable<Row>,

@@ -9,8 +9,9 @@ import { requireLocality } from '../localities/locality-queries.ts';
 import { buildSearchQuery } from './search-vectors.ts';
 
 export const MAX_SCANNED_OFFER_COUNT = 2000;
+export const MAX_CIRCLE_OFFER_COUNT = 8000;
 
-/** The open offers that one B-tree index finds. */
+/** The open offers that one index finds. */
 type IndexRange = SelectQueryBuilder<Tables, 'offers', object>;
 
 // The two equivalent predicates of the partial indexes. A prepared statement must repeat one to use its index.
@@ -22,21 +23,27 @@ function hideFromPlanner<Value>(value: Expression<Value>): Expression<Value> {
   return sql`(select ${value})`;
 }
 
-const SCAN_LIMIT = hideFromPlanner(sql.lit(MAX_SCANNED_OFFER_COUNT));
+export async function buildRadiusCondition(
+  database: Database,
+  { localityId, radiusKm }: OfferFilters,
+): Promise<Expression<SqlBool> | null> {
+  if (localityId === undefined || radiusKm === undefined) {
+    return null;
+  }
+  return isPositionWithinRadius(sql`locality_position`, await requireLocality(database, localityId), radiusKm);
+}
 
-export async function buildMatchCondition(database: Database, filters: OfferFilters): Promise<Expression<SqlBool>> {
-  const { localityId, radiusKm, minHourlyPay } = filters;
+export function buildMatchCondition(
+  filters: OfferFilters,
+  isInCircle: Expression<SqlBool> | null,
+): Expression<SqlBool> {
   const searchQuery = buildSearchQuery(filters);
-  const conditions = [];
+  const conditions = isInCircle ? [isInCircle] : [];
+  if (filters.minHourlyPay !== undefined) {
+    conditions.push(sql<boolean>`max_hourly_pay >= ${filters.minHourlyPay}`);
+  }
   if (searchQuery !== null) {
     conditions.push(sql<boolean>`search_vector @@ ${hideFromPlanner(sql`${searchQuery}::tsquery`)}`);
-  }
-  if (minHourlyPay !== undefined) {
-    conditions.push(sql<boolean>`max_hourly_pay >= ${minHourlyPay}`);
-  }
-  if (localityId !== undefined && radiusKm !== undefined) {
-    const origin = await requireLocality(database, localityId);
-    conditions.push(isPositionWithinRadius(sql`locality_position`, origin, radiusKm));
   }
   return expressionBuilder().and(conditions);
 }
@@ -54,14 +61,26 @@ export function selectIndexRange(database: Database, query: OfferSearchQuery): I
   return range;
 }
 
-export async function exceedsScanLimit(range: IndexRange): Promise<boolean> {
-  const rows = await range.select(sql.lit(1).as('one')).offset(SCAN_LIMIT).limit(sql.lit(1)).execute();
+export function selectCircleRange(database: Database, isInCircle: Expression<SqlBool>): IndexRange {
+  return database.selectFrom('offers').where(IS_NOT_CLOSED).where(isInCircle);
+}
+
+export async function exceedsOfferCount(range: IndexRange, offerCount: number): Promise<boolean> {
+  const rows = await range
+    .select(sql.lit(1).as('one'))
+    .offset(hideFromPlanner(sql.lit(offerCount)))
+    .limit(sql.lit(1))
+    .execute();
   return rows.length > 0;
 }
 
-/** Selects the matches among the first MAX_SCANNED_OFFER_COUNT offers of `range`. */
-export function selectMatchesInRange(range: IndexRange, isMatch: Expression<SqlBool>): Expression<object> {
-  const scannedOffers = range.selectAll().limit(SCAN_LIMIT);
+/** Selects the matches among the first `offerCount` offers of `range`. */
+export function selectMatchesInRange(
+  range: IndexRange,
+  offerCount: number,
+  isMatch: Expression<SqlBool>,
+): Expression<object> {
+  const scannedOffers = range.selectAll().limit(hideFromPlanner(sql.lit(offerCount)));
   return sql`(select * from ${scannedOffers} as offers where ${isMatch})`;
 }
 

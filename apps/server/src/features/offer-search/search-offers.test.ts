@@ -6,7 +6,7 @@ import { createTradesperson } from '../../../test/factories/profile-factories.ts
 import { listAllOffers, listOfferIds } from '../../../test/list-offers.ts';
 import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { MAX_SCANNED_OFFER_COUNT } from './match-queries.ts';
+import { MAX_CIRCLE_OFFER_COUNT, MAX_SCANNED_OFFER_COUNT } from './match-queries.ts';
 
 const server = await setUpTestServer();
 
@@ -139,6 +139,17 @@ describe('offers older than the newest MAX_SCANNED_OFFER_COUNT', () => {
     const offerIds = await searchOfferIds({ searchText: 'titan', localityId: LOCALITY_IDS.szczecin, radiusKm: 50 });
 
     expect(offerIds).toEqual([...olderOffers, newestOffer].map((offer) => offer.id).reverse());
+  });
+
+  it('finds one in a circle of more than MAX_CIRCLE_OFFER_COUNT offers', async () => {
+    const location = { region: 'DE-BB', city: 'Schwedt' };
+    const offer = await createOffer(server, { ...location, description: 'Titanium pipes' });
+    const otherOffer = await createOffer(server, location);
+    await copyOffer(server, otherOffer, Array(MAX_CIRCLE_OFFER_COUNT).fill({ searchVector: '' }));
+
+    const offerIds = await searchOfferIds({ searchText: 'titan', localityId: LOCALITY_IDS.szczecin, radiusKm: 50 });
+
+    expect(offerIds).toEqual([offer.id]);
   });
 
   it('hides those of a blocked company', async () => {

@@ -10,15 +10,19 @@ import { type OfferSummaryRow, selectOfferSummaries } from '../offers/offer-quer
 import { isIndexRange, listNewestOffers } from './list-newest-offers.ts';
 import {
   buildMatchCondition,
-  exceedsScanLimit,
+  buildRadiusCondition,
+  exceedsOfferCount,
+  MAX_CIRCLE_OFFER_COUNT,
+  MAX_SCANNED_OFFER_COUNT,
+  selectCircleRange,
   selectAllMatches,
   selectMatchesInRange,
   selectIndexRange,
 } from './match-queries.ts';
 
 /**
- * Scans the newest offers first, which fills a page if matches are common. Otherwise matches are rare, and the
- * indexes find all of them quickly. The planner's estimates cannot tell the two cases apart.
+ * Scans the newest offers first, which fills a page if matches are common. Next it reads a small circle whole.
+ * Otherwise the GIN index finds the rare matches. The planner's estimates cannot tell these cases apart.
  */
 async function fetchMatchingOffers(
   context: QueryContext,
@@ -42,11 +46,19 @@ async function fetchMatchingOffers(
     });
   }
 
-  const isMatch = await buildMatchCondition(database, query);
+  const isInCircle = await buildRadiusCondition(database, query);
+  const isMatch = buildMatchCondition(query, isInCircle);
   const range = selectIndexRange(database, query);
-  const page = await fetchSummaries(selectMatchesInRange(range, isMatch));
-  const isPageComplete = page.nextCursor !== null || !(await exceedsScanLimit(range));
-  return isPageComplete ? page : fetchSummaries(selectAllMatches(isMatch));
+  const page = await fetchSummaries(selectMatchesInRange(range, MAX_SCANNED_OFFER_COUNT, isMatch));
+  if (page.nextCursor !== null || !(await exceedsOfferCount(range, MAX_SCANNED_OFFER_COUNT))) {
+    return page;
+  }
+
+  const circle = isInCircle && selectCircleRange(database, isInCircle);
+  if (circle && !(await exceedsOfferCount(circle, MAX_CIRCLE_OFFER_COUNT))) {
+    return fetchSummaries(selectMatchesInRange(circle, MAX_CIRCLE_OFFER_COUNT, isMatch));
+  }
+  return fetchSummaries(selectAllMatches(isMatch));
 }
 
 export async function searchOffers(
