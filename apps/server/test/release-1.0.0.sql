@@ -720,13 +720,13 @@ CREATE INDEX notifications_email_index ON public.notifications USING btree (crea
 CREATE INDEX offers_company_index ON public.offers USING btree (company_id, status, published_at, id);
 CREATE INDEX offers_expiry_index ON public.offers USING btree (expires_at) WHERE (status = 'open'::text);
 CREATE INDEX offers_expiry_reminder_index ON public.offers USING btree (expires_at) WHERE ((status = 'open'::text) AND (expiry_reminded_at IS NULL));
-CREATE INDEX offers_open_city_index ON public.offers USING btree (city_key, published_at, id) WHERE (status = 'open'::text);
-CREATE INDEX offers_open_index ON public.offers USING btree (published_at, id) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_city_index ON public.offers USING btree (city_key, published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_index ON public.offers USING btree (published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
 CREATE INDEX offers_open_position_index ON public.offers USING gist (locality_position) WHERE (closed_at IS NULL);
-CREATE INDEX offers_open_region_index ON public.offers USING btree (region, published_at, id) WHERE (status = 'open'::text);
-CREATE INDEX offers_open_region_trade_index ON public.offers USING btree (region, trade, published_at, id) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_region_index ON public.offers USING btree (region, published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_region_trade_index ON public.offers USING btree (region, trade, published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
 CREATE INDEX offers_open_search_index ON public.offers USING gin (search_vector) WITH (fastupdate=off) WHERE (status = 'open'::text);
-CREATE INDEX offers_open_trade_index ON public.offers USING btree (trade, published_at, id) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_trade_index ON public.offers USING btree (trade, published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
 CREATE INDEX profile_views_expiry_index ON public.profile_views USING btree (viewed_at);
 CREATE INDEX profile_views_tradesperson_index ON public.profile_views USING btree (tradesperson_id, viewed_at, id);
 CREATE INDEX push_tokens_session_index ON public.push_tokens USING btree (session_id);

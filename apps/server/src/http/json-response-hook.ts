@@ -5,7 +5,8 @@ import type { ApiServer } from './api-server.ts';
 
 const MIN_COMPRESSED_LENGTH = 1024;
 // The default, 11, is meant for static files. At 5, a page of offers is 8% smaller than with gzip.
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
+// A window of 64 KiB holds any page, and is cheaper to allocate than the default of 4 MiB.
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 16 } };
 
 // A page is a few kilobytes. At that size a synchronous call costs less than the stream of a compression plugin.
 function encodeJsonBody(request: FastifyRequest, reply: FastifyReply, json: string): string | Buffer {

@@ -45,11 +45,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index offers_expiry_index on offers (expires_at) where status = 'open';
     create index offers_expiry_reminder_index on offers (expires_at) where status = 'open' and expiry_reminded_at is null;
 
-    create index offers_open_index on offers (published_at, id) where status = 'open';
-    create index offers_open_trade_index on offers (trade, published_at, id) where status = 'open';
-    create index offers_open_region_index on offers (region, published_at, id) where status = 'open';
-    create index offers_open_region_trade_index on offers (region, trade, published_at, id) where status = 'open';
-    create index offers_open_city_index on offers (city_key, published_at, id) where status = 'open';
+    create index offers_open_index on offers (published_at, id)
+      include (locality_position) where status = 'open';
+    create index offers_open_trade_index on offers (trade, published_at, id)
+      include (locality_position) where status = 'open';
+    create index offers_open_region_index on offers (region, published_at, id)
+      include (locality_position) where status = 'open';
+    create index offers_open_region_trade_index on offers (region, trade, published_at, id)
+      include (locality_position) where status = 'open';
+    create index offers_open_city_index on offers (city_key, published_at, id)
+      include (locality_position) where status = 'open';
     -- The planner intersects two partial indexes only if their predicates differ, so this predicate is reworded.
     create index offers_open_position_index on offers using gist (locality_position) where closed_at is null;
     -- With fastupdate, every search would scan the list of pending entries.

@@ -21,7 +21,10 @@ function selectListedCandidate(
   { availability, localityId, qualification }: CandidateFilters,
 ): SelectQueryBuilder<Tables, 'tradespersonProfiles', CandidateListItem> {
   const today = getToday(context.clock.getNow());
-  const distanceKm = selectDistanceKm(sql.ref('tradespersonProfiles.localityId'), localityId ?? null);
+  const distanceKm =
+    localityId === undefined
+      ? sql<number | null>`null`
+      : selectDistanceKm(sql.ref('tradespersonProfiles.localityId'), localityId);
   const qualificationStatus: RawBuilder<CandidateListItem['qualificationStatus']> = qualification
     ? selectQualificationStatus(qualification, today)
     : sql.lit(null);

@@ -2,6 +2,7 @@ import type { OfferFilters, OfferSearchQuery } from '@fach/domain/offer-search/o
 import { normalizeSearchText } from '@fach/domain/text/normalize-search-text';
 import { type Expression, expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { hideFromPlanner } from '../../database/hide-from-planner.ts';
 import type { Tables } from '../../database/tables.ts';
 import { decodeCursor } from '../../http/pagination.ts';
 import { isPositionWithinRadius } from '../localities/locality-distance.ts';
@@ -10,6 +11,7 @@ import { buildSearchQuery } from './search-vectors.ts';
 
 export const MAX_SCANNED_OFFER_COUNT = 2000;
 export const MAX_CIRCLE_OFFER_COUNT = 8000;
+const MAX_SCANNED_POSITION_COUNT = 30_000;
 
 /** The open offers that one index finds. */
 type IndexRange = SelectQueryBuilder<Tables, 'offers', object>;
@@ -17,11 +19,6 @@ type IndexRange = SelectQueryBuilder<Tables, 'offers', object>;
 // The two equivalent predicates of the partial indexes. A prepared statement must repeat one to use its index.
 const IS_OPEN = sql<boolean>`status = 'open'`;
 const IS_NOT_CLOSED = sql<boolean>`closed_at is null`;
-
-/** The planner cannot see a subquery's value, so it chooses the same plan for every value. */
-function hideFromPlanner<Value>(value: Expression<Value>): Expression<Value> {
-  return sql`(select ${value})`;
-}
 
 export async function buildRadiusCondition(
   database: Database,
@@ -82,6 +79,27 @@ export function selectMatchesInRange(
 ): Expression<object> {
   const scannedOffers = range.selectAll().limit(hideFromPlanner(sql.lit(offerCount)));
   return sql`(select * from ${scannedOffers} as offers where ${isMatch})`;
+}
+
+/** Selects the matches among the newest offers of `range`. Those outside the circle are skipped in the index. */
+export function selectNewestMatches(
+  range: IndexRange,
+  isInCircle: Expression<SqlBool> | null,
+  isMatch: Expression<SqlBool>,
+): Expression<object> {
+  if (!isInCircle) {
+    return selectMatchesInRange(range, MAX_SCANNED_OFFER_COUNT, isMatch);
+  }
+  const positions = range
+    .select(['publishedAt', 'id', sql.ref('localityPosition').as('localityPosition')])
+    .limit(hideFromPlanner(sql.lit(MAX_SCANNED_POSITION_COUNT)));
+  const nearbyOffers = sql`(
+    select published_at, id from ${positions} as positions
+    where ${isInCircle}
+    order by published_at desc, id desc
+    limit ${sql.lit(MAX_SCANNED_OFFER_COUNT)}
+  )`;
+  return sql`(select * from ${nearbyOffers} as nearby_offers join offers using (published_at, id) where ${isMatch})`;
 }
 
 /** Selects every match through the GIN and GiST indexes, which is quick only if matches are rare. */

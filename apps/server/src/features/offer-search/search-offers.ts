@@ -15,6 +15,7 @@ import {
   MAX_CIRCLE_OFFER_COUNT,
   MAX_SCANNED_OFFER_COUNT,
   selectCircleRange,
+  selectNewestMatches,
   selectAllMatches,
   selectMatchesInRange,
   selectIndexRange,
@@ -49,7 +50,7 @@ async function fetchMatchingOffers(
   const isInCircle = await buildRadiusCondition(database, query);
   const isMatch = buildMatchCondition(query, isInCircle);
   const range = selectIndexRange(database, query);
-  const page = await fetchSummaries(selectMatchesInRange(range, MAX_SCANNED_OFFER_COUNT, isMatch));
+  const page = await fetchSummaries(selectNewestMatches(range, isInCircle, isMatch));
   if (page.nextCursor !== null || !(await exceedsOfferCount(range, MAX_SCANNED_OFFER_COUNT))) {
     return page;
   }
