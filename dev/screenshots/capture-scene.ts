@@ -5,7 +5,7 @@ import type { Browser } from 'playwright-core';
 import type { Scene } from './scene.ts';
 import { createPreviewPage } from './start-preview.ts';
 
-const RENDER_DELAY_MS = 500;
+const RENDER_DELAY_MS = 1000;
 
 export interface CaptureOptions {
   locale: Locale;
@@ -35,8 +35,7 @@ export async function captureScene(
 
   await page.goto(scene.path ?? '/');
   await scene.arrange?.({ page, locale, listItems });
-  await page.getByRole('button').first().waitFor();
-  await page.waitForLoadState('networkidle');
+  await page.getByText(/\S/).filter({ visible: true }).first().waitFor();
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
   const path = `screenshots/${scene.name}-${locale}-${colorScheme}.png`;
