@@ -47,3 +47,12 @@ it('with rejectWaiting, leaves the applicants of the company’s other offers', 
 
   expect((await getApplication(company, application)).status).toBe('submitted');
 });
+
+it('with rejectWaiting, rejects the applicants of an offer that has already closed', async () => {
+  const { application, company, offer } = await createApplication(server);
+  await company.client.post(`/offers/${offer.id}/close`);
+
+  await company.client.post(`/offers/${offer.id}/close`, { rejectWaiting: true });
+
+  expect((await getApplication(company, application)).status).toBe('rejected');
+});

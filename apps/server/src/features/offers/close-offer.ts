@@ -1,12 +1,14 @@
 import type { CloseOptions } from '@fach/domain/offers/offer-schemas';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { createNotFoundError } from '../../http/api-error.ts';
 import { handleClosedOffer } from '../applications/handle-closed-offer.ts';
 import { trackStatusChanges } from '../applications/track-status-changes.ts';
 import { requireOwnOffer } from './offer-queries.ts';
 
 /**
- * Closing a closed offer changes nothing. The caller has checked who may close the offer.
+ * `rejectWaiting` also applies to a closed offer, which may have expired a moment ago.
+ * The caller has checked who may close the offer.
  * Returns the ids of the applications that `rejectWaiting` has rejected.
  */
 export async function closeOfferInTransaction(
@@ -15,17 +17,22 @@ export async function closeOfferInTransaction(
   offerId: string,
   { rejectWaiting }: CloseOptions = { rejectWaiting: false },
 ): Promise<string[]> {
-  const closedOffer = await transaction
-    .updateTable('offers')
-    .set({ status: 'closed', closedAt: now, updatedAt: now })
+  const { companyId, status } = await transaction
+    .selectFrom('offers')
+    .select(['companyId', 'status'])
     .where('id', '=', offerId)
-    .where('status', '=', 'open')
-    .returning('companyId')
-    .executeTakeFirst();
-  if (!closedOffer) {
-    return [];
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
+  if (status === 'open') {
+    await transaction
+      .updateTable('offers')
+      .set({ status: 'closed', closedAt: now, updatedAt: now })
+      .where('id', '=', offerId)
+      .execute();
   }
-  return handleClosedOffer(transaction, now, { offerId, companyId: closedOffer.companyId, rejectWaiting });
+  return status === 'open' || rejectWaiting
+    ? handleClosedOffer(transaction, now, { offerId, companyId, rejectWaiting })
+    : [];
 }
 
 export async function closeOffer(
