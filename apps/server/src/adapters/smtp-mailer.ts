@@ -5,15 +5,15 @@ import { type Mailer, RecipientRefusedError } from '../ports/mailer.ts';
 // nodemailer's defaults range from 30 seconds to 10 minutes, and a user waits for the sign-in email.
 const SMTP_TIMEOUT_MS = 4000;
 
-// A server may also answer RCPT TO with a refusal of this sender: 530 (authentication required), or the enhanced
+// A server may also reject this sender in its reply to RCPT TO: 530 (authentication required), or the enhanced
 // status codes 5.1.7 and 5.1.8 (sender address) and 5.7.x (policy, such as a denied relay).
-const SENDER_REFUSAL_PATTERN = /^(530|\d{3}[ -]5\.(1\.[78]|7\.\d+))\b/;
+const SENDER_REJECTION_PATTERN = /^(530|\d{3}[ -]5\.(1\.[78]|7\.\d+))\b/;
 
 const refusedRecipientSchema = z.object({
   code: z.literal('EENVELOPE'),
   command: z.literal('RCPT TO'),
   permanent: z.literal(true),
-  response: z.string().refine((response) => !SENDER_REFUSAL_PATTERN.test(response)),
+  response: z.string().refine((response) => !SENDER_REJECTION_PATTERN.test(response)),
 });
 
 const refusedContentSchema = z.object({ code: z.literal('EMESSAGE'), responseCode: z.number() });
