@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
 import { createApplication } from '../../../test/factories/application-factories.ts';
+import { getSuccessBody } from '../../../test/factories/get-success-body.ts';
 import { createMessage } from '../../../test/factories/message-factories.ts';
+import { removeOffer } from '../../../test/factories/moderation-factories.ts';
 import { listNotifications } from '../../../test/factories/notification-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
@@ -69,6 +71,24 @@ it.each(['shortlisted', 'withdrawn'])('ignores a %s application', async (status)
 it('ignores an application that the company has answered with a message', async () => {
   const { application, company } = await createApplication(server);
   await createMessage(company, application);
+
+  await runTaskAfterDays(7);
+
+  expect(await listReminders(company)).toEqual([]);
+});
+
+it('counts an application to an offer that the company has closed', async () => {
+  const { company, offer } = await createApplication(server);
+  await getSuccessBody(company.client.post(`/offers/${offer.id}/close`, { rejectWaiting: false }));
+
+  await runTaskAfterDays(7);
+
+  expect(await listReminders(company)).toHaveLength(1);
+});
+
+it('ignores an application to an offer that an operator has removed', async () => {
+  const { company, offer } = await createApplication(server);
+  await removeOffer(server, offer);
 
   await runTaskAfterDays(7);
 

@@ -17,17 +17,20 @@ export async function sendApplicationReminders({ database, clock }: Dependencies
     const waitingOffers = transaction
       .selectFrom('applications')
       .innerJoin('users', 'users.id', 'applications.companyId')
-      .distinctOn('companyId')
-      .select(['companyId', 'offerId'])
-      .where('status', '=', sql.lit('submitted' as const))
+      .innerJoin('offers', 'offers.id', 'applications.offerId')
+      .distinctOn('applications.companyId')
+      .select(['applications.companyId', 'offerId'])
+      .where('applications.status', '=', sql.lit('submitted' as const))
       .where('respondedAt', 'is', null)
       .where('applications.createdAt', '<=', subtractDuration(now, MIN_WAITING_DURATION).toISOString())
       .where('applications.createdAt', '>', subtractDuration(now, MAX_WAITING_DURATION).toISOString())
       .where('users.deletedAt', 'is', null)
       .where('users.suspendedAt', 'is', null)
+      // The company can still contact the applicants of a removed offer, but must not be prompted to.
+      .where('offers.removedAt', 'is', null)
       .where(canContact(sql.ref<string>('applications.companyId'), sql.ref('applications.tradespersonId')))
-      .groupBy(['companyId', 'offerId'])
-      .orderBy('companyId')
+      .groupBy(['applications.companyId', 'offerId'])
+      .orderBy('applications.companyId')
       .orderBy(sql`count(*)`, 'desc');
 
     // The conditional upsert returns a company once per REMINDER_INTERVAL, however many jobs run.
