@@ -31,5 +31,6 @@ export async function uploadCv(
       .insertInto('cvFiles')
       .values({ userId, fileKey: file.fileKey, locale, contentHash, requiresApplication, generatedAt })
       .execute();
+    return 'saved';
   });
 }

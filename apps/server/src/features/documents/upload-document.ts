@@ -3,10 +3,14 @@ import { type DocumentUploadFields, MAX_DOCUMENT_COUNT } from '@fach/domain/docu
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { enqueueFileDeletion } from '../files/delete-unreferenced-files.ts';
 import { storeUpload } from '../files/store-upload.ts';
 import { lockProfile } from '../profiles/lock-profile.ts';
 import { prepareDocumentFiles } from './prepare-document-files.ts';
+
+async function isDocumentIdTaken(database: Database, documentId: string): Promise<boolean> {
+  const document = await database.selectFrom('documents').select('id').where('id', '=', documentId).executeTakeFirst();
+  return document !== undefined;
+}
 
 async function enforceDocumentLimit(transaction: Database, userId: string): Promise<void> {
   const documents = await transaction.selectFrom('documents').select('id').where('userId', '=', userId).execute();
@@ -24,6 +28,11 @@ export async function uploadDocument(
   uploadPath: string,
   { id = randomUUID(), ...fields }: DocumentUploadFields,
 ): Promise<string> {
+  // The daily upload limit does not count a repeated request, so it must not convert or store a file.
+  if (await isDocumentIdTaken(dependencies.database, id)) {
+    return id;
+  }
+
   const { mimeType, file, thumbnail } = await prepareDocumentFiles(uploadPath);
   const { fileKey, sizeBytes } = file;
   const thumbnailKey = thumbnail?.fileKey ?? null;
@@ -38,11 +47,11 @@ export async function uploadDocument(
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (insertedDocument) {
-      await enforceDocumentLimit(transaction, userId);
-    } else {
-      await enqueueFileDeletion(transaction, [fileKey, thumbnailKey]);
+    if (!insertedDocument) {
+      return 'duplicate';
     }
+    await enforceDocumentLimit(transaction, userId);
+    return 'saved';
   });
   return id;
 }

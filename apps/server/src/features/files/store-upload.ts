@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limits.ts';
 import type { FileStore } from '../../ports/file-store.ts';
+import { enqueueFileDeletion } from './delete-unreferenced-files.ts';
 import type { NewFile } from './new-file.ts';
 
 const UPLOAD_LIMIT: RateLimit = { name: 'uploads_per_day', maxCount: 100, window: { days: 1 } };
@@ -16,12 +17,15 @@ async function putFile(fileStore: FileStore, { fileKey, sizeBytes, openContent }
   }
 }
 
-/** Stores `files` and then commits `saveRecord`, so that no record ever refers to a missing file. */
+/**
+ * Stores `files` and then commits `saveRecord`, so that no record ever refers to a missing file.
+ * If `saveRecord` returns `duplicate`, `files` are deleted and the upload does not count towards UPLOAD_LIMIT.
+ */
 export async function storeUpload(
   { database, fileStore, clock }: Dependencies,
   userId: string,
   files: NewFile[],
-  saveRecord: (transaction: Database) => Promise<void>,
+  saveRecord: (transaction: Database) => Promise<'saved' | 'duplicate'>,
 ): Promise<void> {
   const storedKeys: string[] = [];
   try {
@@ -30,8 +34,12 @@ export async function storeUpload(
       storedKeys.push(file.fileKey);
     }
     await database.transaction().execute(async (transaction) => {
-      await saveRecord(transaction);
-      await consumeRateLimit(transaction, UPLOAD_LIMIT, userId, clock.getNow());
+      const result = await saveRecord(transaction);
+      if (result === 'duplicate') {
+        await enqueueFileDeletion(transaction, storedKeys);
+      } else {
+        await consumeRateLimit(transaction, UPLOAD_LIMIT, userId, clock.getNow());
+      }
     });
   } catch (error) {
     // After any other error the commit may have succeeded. `purge_orphaned_files` deletes whatever remains here.

@@ -18,5 +18,8 @@ export async function uploadLogo(dependencies: Dependencies, companyId: string, 
       .webp({ preset: 'icon', quality: 90 }),
   );
   const file = createFileFromBuffer(content);
-  await storeUpload(dependencies, companyId, [file], (transaction) => setLogoKey(transaction, companyId, file.fileKey));
+  await storeUpload(dependencies, companyId, [file], async (transaction) => {
+    await setLogoKey(transaction, companyId, file.fileKey);
+    return 'saved';
+  });
 }
