@@ -3,12 +3,14 @@ import { createProductionDependencies } from './create-production-dependencies.t
 import { createWorker } from './create-worker.ts';
 import { closeDependencies } from './dependencies.ts';
 import { readEnvironment } from './read-environment.ts';
+import { registerCrashHandler } from './register-crash-handler.ts';
 import { waitForShutdownSignal } from './wait-for-shutdown-signal.ts';
 
 // A job may process many rows in one statement, and no user waits for it.
 const DATABASE_TIMEOUT_SECONDS = 60;
 
 const dependencies = createProductionDependencies(readEnvironment(configSchema), DATABASE_TIMEOUT_SECONDS);
+registerCrashHandler(dependencies);
 const worker = createWorker(dependencies);
 
 await waitForShutdownSignal();

@@ -20,11 +20,16 @@ export function startProcess(entryName, environment) {
   const child = spawn(process.execPath, getNodeArguments(entryName), {
     cwd: REPOSITORY_DIRECTORY,
     env: { NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY, ...environment },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
   const closeEvent = once(child, 'close');
   const outputLines = [];
   createInterface({ input: child.stdout }).on('line', (line) => outputLines.push(line));
+  const errorLines = [];
+  createInterface({ input: child.stderr }).on('line', (line) => {
+    errorLines.push(line);
+    process.stderr.write(`${line}\n`);
+  });
 
   function isRunning() {
     return child.exitCode === null && child.signalCode === null;
@@ -51,5 +56,5 @@ export function startProcess(entryName, environment) {
   }
 
   onTestFinished(() => stopProcess('SIGKILL'));
-  return { pid: child.pid, outputLines, isRunning, waitForOutput, waitForExitCode, stopProcess };
+  return { pid: child.pid, outputLines, errorLines, isRunning, waitForOutput, waitForExitCode, stopProcess };
 }

@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/node';
-import { afterAll, afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { startIngestionServer } from '../../test/start-ingestion-server.ts';
 import { createSentryErrorReporter } from './sentry-error-reporter.ts';
 
@@ -14,15 +14,6 @@ afterEach(async () => {
   await sentryServer.stopServer();
   await Sentry.close();
 });
-
-// The SDK never removes its process listeners, and later test files run in this process.
-for (const eventName of ['uncaughtException', 'unhandledRejection']) {
-  const originalListeners = process.listeners(eventName);
-  afterAll(() => {
-    const addedListeners = process.listeners(eventName).filter((listener) => !originalListeners.includes(listener));
-    addedListeners.forEach((listener) => process.off(eventName, listener));
-  });
-}
 
 function reportAndReceiveEvent(error, context = {}) {
   createSentryErrorReporter(sentryServer.sentryDsn).reportError(error, context);

@@ -12,18 +12,18 @@ export function createSentryErrorReporter(dsn: string | undefined): ErrorReporte
     defaultIntegrations: false,
     enableOpenTelemetrySetup: false,
     enableRuntimeChannelInjection: false,
-    integrations: [
-      Sentry.linkedErrorsIntegration(),
-      Sentry.onUncaughtExceptionIntegration(),
-      Sentry.onUnhandledRejectionIntegration({ mode: 'strict' }),
-    ],
+    // `registerCrashHandler` reports crashes. The SDK's integrations for them print the unredacted error to stderr.
+    integrations: [Sentry.linkedErrorsIntegration()],
     dataCollection: { userInfo: false },
     beforeSend: redactErrorEvent,
   });
 
   return {
-    reportError(error, { userId, taskName }) {
-      Sentry.captureException(error, { user: { id: userId }, tags: { taskName } });
+    reportError(error, { userId, taskName, isCrash = false }) {
+      Sentry.captureException(error, {
+        captureContext: { level: isCrash ? 'fatal' : 'error', user: { id: userId }, tags: { taskName } },
+        mechanism: { handled: !isCrash },
+      });
     },
     async flushReports() {
       await Sentry.flush(FLUSH_TIMEOUT_MS);

@@ -1,6 +1,8 @@
 export interface ErrorContext {
   userId?: string;
   taskName?: string;
+  /** Whether the error ends the process. */
+  isCrash?: boolean;
 }
 
 export interface ErrorReporter {
