@@ -1,15 +1,38 @@
 import { createFileStore } from './adapters/create-file-store.ts';
 import { createExpoPushSender } from './adapters/expo-push-sender.ts';
-import { createPostHogAnalytics } from './adapters/posthog-analytics.ts';
-import { createSentryErrorReporter } from './adapters/sentry-error-reporter.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { createSystemClock } from './adapters/system-clock.ts';
 import type { Config } from './config.ts';
 import { createDatabase } from './database/database.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createLogger } from './logging/create-logger.ts';
+import type { Analytics } from './ports/analytics.ts';
+import type { ErrorReporter } from './ports/error-reporter.ts';
 
-export function createProductionDependencies(config: Config, databaseTimeoutSeconds?: number): Dependencies {
+const DISABLED_ERROR_REPORTER: ErrorReporter = { reportError: () => undefined, flushReports: () => Promise.resolve() };
+const DISABLED_ANALYTICS: Analytics = { captureEvent: () => undefined, flushEvents: () => Promise.resolve() };
+
+async function createErrorReporter(config: Config): Promise<ErrorReporter> {
+  if (config.SENTRY_DSN === undefined) {
+    return DISABLED_ERROR_REPORTER;
+  }
+  const { createSentryErrorReporter } = await import('./adapters/sentry-error-reporter.ts');
+  return createSentryErrorReporter(config.SENTRY_DSN);
+}
+
+async function createAnalytics(config: Config): Promise<Analytics> {
+  if (config.POSTHOG_KEY === undefined) {
+    return DISABLED_ANALYTICS;
+  }
+  const { createPostHogAnalytics } = await import('./adapters/posthog-analytics.ts');
+  return createPostHogAnalytics(config.POSTHOG_KEY, config.POSTHOG_HOST);
+}
+
+/** Imports the adapters for S3, Sentry and PostHog only if `config` enables them, because each SDK occupies memory. */
+export async function createProductionDependencies(
+  config: Config,
+  databaseTimeoutSeconds?: number,
+): Promise<Dependencies> {
   const connectionQueue = { length: 0 };
   return {
     config,
@@ -18,9 +41,9 @@ export function createProductionDependencies(config: Config, databaseTimeoutSeco
     clock: createSystemClock(),
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    fileStore: createFileStore(config),
+    fileStore: await createFileStore(config),
     pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
-    errorReporter: createSentryErrorReporter(config.SENTRY_DSN),
-    analytics: createPostHogAnalytics(config.POSTHOG_KEY, config.POSTHOG_HOST),
+    errorReporter: await createErrorReporter(config),
+    analytics: await createAnalytics(config),
   };
 }

@@ -36,3 +36,17 @@ it('signs a user in with the code that a real SMTP server received', async () =>
 
   expect(response.body.user).toMatchObject({ email: 'marek@example.com', locale: 'pl' });
 });
+
+it('imports no SDK of a service that is not configured', async () => {
+  const optionalSdkNames = ['@aws-sdk/client-s3', '@sentry/node', 'posthog-node'];
+
+  const { outputLines } = await startApiProcess({
+    ...LOCAL_ENVIRONMENT_DEFAULTS,
+    DATABASE_URL: server.config.DATABASE_URL,
+    FILE_DIRECTORY: server.fileDirectory,
+    NODE_OPTIONS: `--import=${new URL('../test/print-imports.ts', import.meta.url)}`,
+  });
+
+  expect(outputLines).toContain('fastify');
+  expect(optionalSdkNames.filter((name) => outputLines.includes(name))).toEqual([]);
+});

@@ -8,7 +8,7 @@ import { registerCrashHandler } from './register-crash-handler.ts';
 import { waitForShutdownSignal } from './wait-for-shutdown-signal.ts';
 
 const config = readEnvironment(configSchema);
-const dependencies = createProductionDependencies(config);
+const dependencies = await createProductionDependencies(config);
 registerCrashHandler(dependencies);
 const server = createServer(dependencies);
 const drainServer = registerDraining(server, config.SHUTDOWN_DELAY_SECONDS);

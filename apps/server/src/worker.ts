@@ -9,7 +9,7 @@ import { waitForShutdownSignal } from './wait-for-shutdown-signal.ts';
 // A job may process many rows in one statement, and no user waits for it.
 const DATABASE_TIMEOUT_SECONDS = 60;
 
-const dependencies = createProductionDependencies(readEnvironment(configSchema), DATABASE_TIMEOUT_SECONDS);
+const dependencies = await createProductionDependencies(readEnvironment(configSchema), DATABASE_TIMEOUT_SECONDS);
 registerCrashHandler(dependencies);
 const worker = createWorker(dependencies);
 

@@ -4,8 +4,7 @@ import type { ErrorReporter } from '../ports/error-reporter.ts';
 
 const FLUSH_TIMEOUT_MS = 2000;
 
-/** Without a `dsn`, the SDK is disabled. */
-export function createSentryErrorReporter(dsn: string | undefined): ErrorReporter {
+export function createSentryErrorReporter(dsn: string): ErrorReporter {
   Sentry.init({
     dsn,
     // The default integrations instrument HTTP and SQL, which costs time and records URLs and request bodies.

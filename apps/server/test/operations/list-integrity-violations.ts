@@ -45,7 +45,7 @@ async function listPartialWrites({ database }) {
 }
 
 async function listMissingFiles({ database, environment }) {
-  const fileStore = createFileStore(environment);
+  const fileStore = await createFileStore(environment);
   const missingFiles = [];
   for (const { id, fileKey, sizeBytes } of await database.selectFrom('documents').selectAll().execute()) {
     const content = await fileStore.getFile(fileKey);
