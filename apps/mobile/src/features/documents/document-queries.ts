@@ -4,7 +4,6 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import { ignoreNotFoundError } from '../../api/ignore-not-found-error.ts';
 import { invalidateResources } from '../../api/query-cache.ts';
 import { useApiQuery } from '../../api/use-api-query.ts';
-import { useShowError } from '../../api/use-show-error.ts';
 import { useServices } from '../../services/services.ts';
 import { useCvGenerator } from '../cv/use-cv-generator.ts';
 
@@ -33,10 +32,8 @@ export function useUpdateDocumentMutation(document: Document): UseMutationResult
 
 export function useDeleteDocumentMutation(document: Document): UseMutationResult<void, Error, void> {
   const { api, queryClient } = useServices();
-  const showError = useShowError();
   return useMutation({
     mutationFn: () => api.delete(`/documents/${document.id}`).catch(ignoreNotFoundError),
     onSuccess: () => invalidateResources(queryClient, 'documents', 'qualifications', 'profile'),
-    onError: (error) => showError(error),
   });
 }

@@ -1,9 +1,10 @@
 import { createEntry } from '@fach/server/test/factories/entry-factories';
 import { createTradesperson } from '@fach/server/test/factories/profile-factories';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { fillField, pickDate, pressButton, pressControl } from '../../../test/user-actions.ts';
+import { fillField, navigateBack, pickDate, pressButton, pressControl } from '../../../test/user-actions.ts';
+import { waitForMutations } from '../../../test/wait-for-responses.ts';
 
 const server = setUpTestServer();
 
@@ -95,4 +96,19 @@ it('closes the form when a deletion is repeated after a lost response', async ()
   await pressButton('Delete');
 
   expect(await screen.findByText('Add your trade school, apprenticeship or courses.')).toBeVisible();
+});
+
+it('keeps another screen open when a deletion completes after the user has left the form', async () => {
+  const { device, services } = await openStoredEducation();
+  const delay = Promise.withResolvers();
+  device.waitBeforeRequest = () => delay.promise;
+  await pressButton('Delete');
+  await waitFor(() => expect(services.queryClient.isMutating()).toBe(1));
+  await navigateBack();
+  await pressButton('Add experience');
+
+  await act(() => delay.resolve());
+
+  await waitForMutations(services);
+  expect(screen.getByLabelText('Job title')).toBeVisible();
 });

@@ -1,14 +1,10 @@
 import type { EntryKind, Period } from '@fach/domain/entries/entry-schemas';
-import { useRouter } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useShowError } from '../../api/use-show-error.ts';
 import { useIdParameter } from '../../navigation/use-id-parameter.ts';
-import { Button } from '../../ui/button.tsx';
+import { FormDeleteButton } from '../../ui/forms/form-delete-button.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
-import { useConfirmation } from '../../ui/use-confirmation.ts';
 import { useDeleteEntryMutation, useSaveEntryMutation } from './entry-queries.ts';
 
 interface EntryFormProps<Input extends FieldValues, Output extends Period> {
@@ -26,26 +22,9 @@ export function EntryForm<Input extends FieldValues, Output extends Period>({
   children,
 }: EntryFormProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   const entryId = useIdParameter();
-  const showError = useShowError();
-  const requestConfirmation = useConfirmation();
   const saveEntry = useSaveEntryMutation(kind, { isNew });
   const deleteEntry = useDeleteEntryMutation(kind);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('entries.deleteTitle'),
-      message: t('entries.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      // Marks the input as unchanged, so that leaving the screen does not ask a second question.
-      form.reset(form.getValues());
-      deleteEntry.mutate(entryId, { onSuccess: () => router.back(), onError: showError });
-    }
-  }
 
   return (
     <FormScreen
@@ -56,13 +35,12 @@ export function EntryForm<Input extends FieldValues, Output extends Period>({
     >
       <FormProvider {...form}>{children}</FormProvider>
       {!isNew && (
-        <Button
-          variant="danger"
-          icon={Trash}
+        <FormDeleteButton
+          form={form}
           label={t('common.delete')}
-          requiresConnection
+          confirmation={{ title: t('entries.deleteTitle'), message: t('entries.deleteMessage') }}
           isLoading={deleteEntry.isPending}
-          onPress={confirmDeletion}
+          onDelete={() => deleteEntry.mutateAsync(entryId)}
         />
       )}
     </FormScreen>

@@ -10,6 +10,7 @@ import { useLocale } from '../../i18n/use-locale.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { DateField } from '../../ui/forms/date-field.tsx';
+import { FormDeleteButton } from '../../ui/forms/form-delete-button.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { PickerField } from '../../ui/forms/picker-field.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
@@ -17,9 +18,8 @@ import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
-import { DeleteQualificationButton } from './delete-qualification-button.tsx';
 import { QualificationExplanation } from './qualification-explanation.tsx';
-import { useSaveQualificationMutation } from './qualification-queries.ts';
+import { useDeleteQualificationMutation, useSaveQualificationMutation } from './qualification-queries.ts';
 
 interface QualificationFormProps {
   definition: QualificationDefinition;
@@ -34,6 +34,7 @@ export function QualificationForm({ definition, qualification, documents }: Qual
   const router = useRouter();
   const { code, labels, typicalValidityMonths } = definition;
   const saveMutation = useSaveQualificationMutation(code);
+  const deleteMutation = useDeleteQualificationMutation(code);
   const form = useSchemaForm(qualificationInputSchema, qualificationInputSchema.parse(qualification ?? {}));
   const validityHint = typicalValidityMonths
     ? t('qualifications.fields.validityHint', { count: typicalValidityMonths / 12 })
@@ -90,7 +91,15 @@ export function QualificationForm({ definition, qualification, documents }: Qual
           />
         </Row>
       </Column>
-      {qualification && <DeleteQualificationButton code={code} onConfirm={() => form.reset()} />}
+      {qualification && (
+        <FormDeleteButton
+          form={form}
+          label={t('common.delete')}
+          confirmation={{ title: t('qualifications.deleteTitle'), message: t('qualifications.deleteMessage') }}
+          isLoading={deleteMutation.isPending}
+          onDelete={deleteMutation.mutateAsync}
+        />
+      )}
     </FormScreen>
   );
 }
