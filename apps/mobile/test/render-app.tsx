@@ -16,7 +16,9 @@ export async function renderApp(
   { user, path, launchPath = '/', device = createTestDevice(server, { languageTag: user?.locale }) } = {},
 ) {
   if (user) {
-    await saveSession(device, { token: user.token, user: userSchema.parse(user) });
+    // A factory fills in the profile after sign-in, so `user.trades` is older than `user.profile.trades`.
+    const trades = user.profile?.trades ?? user.trades;
+    await saveSession(device, { token: user.token, user: userSchema.parse({ ...user, trades }) });
   }
   const services = await createServices(device);
   // A finite gcTime starts a timer for each query, which would outlive the test.

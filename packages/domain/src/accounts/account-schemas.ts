@@ -10,6 +10,8 @@ export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   role: roleSchema.nullable(),
+  /** The profile's trades, so that the app can request offers before it has the profile. `null` without a profile. */
+  trades: z.array(z.string()).nullable(),
   locale: localeSchema,
   analyticsConsent: z.boolean(),
   disclaimerAcceptedAt: timestampSchema.nullable(),

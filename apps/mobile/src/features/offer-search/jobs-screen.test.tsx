@@ -1,10 +1,14 @@
+import { userSchema } from '@fach/domain/accounts/account-schemas';
 import { createOffer } from '@fach/server/test/factories/offer-factories';
 import { createTradesperson } from '@fach/server/test/factories/profile-factories';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createTestDevice } from '../../../test/create-test-device.tsx';
 import { pickLocality } from '../../../test/pick-locality.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { fillField, pressButton, pressControl } from '../../../test/user-actions.ts';
+import { fillField, pickOption, pressButton, pressControl } from '../../../test/user-actions.ts';
+import { saveSession } from '../sign-in/stored-session.ts';
 
 const server = setUpTestServer();
 
@@ -48,6 +52,13 @@ it('finds an offer in Gdańsk by the search text "gdansk"', async () => {
 });
 
 describe('trades', () => {
+  async function addProfileTrade(tradeLabel) {
+    await act(() => router.navigate('/profile/edit'));
+    await pickOption('Trades', tradeLabel, 'checkbox');
+    await pressButton('Save');
+    await screen.findByLabelText(SEARCH_LABEL);
+  }
+
   it("starts from the profile's trades", async () => {
     await createOffer(server, { title: 'Welding job', trade: 'welder' });
     await createOffer(server, { title: 'Painting job', trade: 'painter' });
@@ -65,6 +76,43 @@ describe('trades', () => {
     await pressButton('Remove Welder');
 
     expect(await screen.findByText('Painting job')).toBeVisible();
+  });
+
+  it("follows a change of the profile's trades", async () => {
+    await renderJobs();
+
+    await addProfileTrade('Roofer');
+
+    expect(await screen.findByRole('button', { name: 'Remove Roofer' })).toBeVisible();
+  });
+
+  it("ignores a change of the profile's trades after the search has changed", async () => {
+    await renderJobs();
+    await pressButton('Remove Welder');
+
+    await addProfileTrade('Roofer');
+
+    expect(screen.queryByRole('button', { name: 'Remove Roofer' })).toBeNull();
+  });
+
+  it("follows a change of the profile's trades on another device", async () => {
+    const user = await createTradesperson(server, { trades: ['welder'] });
+    await user.client.patch('/me/tradesperson-profile', { trades: ['roofer'] });
+
+    await renderApp(server, { user });
+
+    expect(await screen.findByRole('button', { name: 'Remove Roofer' })).toBeVisible();
+  });
+
+  it('requests no unfiltered offers when the stored user has no trades field', async () => {
+    const user = await createTradesperson(server, { trades: ['welder'] });
+    const device = createTestDevice(server);
+    await saveSession(device, { token: user.token, user: userSchema.omit({ trades: true }).parse(user) });
+
+    await renderApp(server, { device });
+
+    await screen.findByRole('button', { name: 'Remove Welder' });
+    expect(device.requests).not.toContain('GET /offers');
   });
 });
 

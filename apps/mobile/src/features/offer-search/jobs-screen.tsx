@@ -31,9 +31,11 @@ function OfferSearchView({ defaultSearch }: { defaultSearch: OfferSearch | undef
 
 function TradespersonSearchView(): ReactNode {
   const { data: profile, isLoading } = useProfileQuery();
-  return (
-    <OfferSearchView defaultSearch={isLoading ? undefined : updateFilters(EMPTY_SEARCH, { trade: profile?.trades })} />
-  );
+  // The session's copy outlives the query cache, so the request for offers does not wait for the profile.
+  const sessionTrades = useSession()?.user.trades;
+  const trades = profile?.trades ?? sessionTrades;
+  const defaultSearch = isLoading && !trades ? undefined : updateFilters(EMPTY_SEARCH, { trade: trades ?? [] });
+  return <OfferSearchView defaultSearch={defaultSearch} />;
 }
 
 export function JobsScreen(): ReactNode {

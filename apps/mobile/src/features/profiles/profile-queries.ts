@@ -8,18 +8,26 @@ const PROFILE_PATH = '/me/tradesperson-profile';
 const PROFILE_QUERY_KEY = ['profile', 'detail'] as const;
 
 export function useProfileQuery(): UseQueryResult<Profile> {
-  const { api } = useServices();
-  return useApiQuery({ queryKey: PROFILE_QUERY_KEY, queryFn: () => api.get<Profile>(PROFILE_PATH) });
+  const { api, sessionStore } = useServices();
+  return useApiQuery({
+    queryKey: PROFILE_QUERY_KEY,
+    queryFn: async () => {
+      const profile = await api.get<Profile>(PROFILE_PATH);
+      void sessionStore.updateTrades(profile.id, profile.trades);
+      return profile;
+    },
+  });
 }
 
 export function useUpdateProfileMutation(): UseMutationResult<Profile, Error, ProfileUpdate> {
-  const { api, queryClient } = useServices();
+  const { api, queryClient, sessionStore } = useServices();
   return useMutation({
     // Updates of one scope run in order, so the last choice is the one that is stored.
     scope: { id: PROFILE_PATH },
     mutationFn: (update) => api.patch<Profile>(PROFILE_PATH, update),
     onSuccess: (profile) => {
       queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+      void sessionStore.updateTrades(profile.id, profile.trades);
       // An offer's distance and requirement match depend on the profile.
       invalidateResources(queryClient, 'offers');
     },

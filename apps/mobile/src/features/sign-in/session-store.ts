@@ -11,6 +11,7 @@ export interface SessionStore {
   subscribe: (listener: () => void) => () => void;
   startSession: (session: Session) => Promise<void>;
   updateUser: (user: User) => Promise<void>;
+  updateTrades: (userId: string, trades: string[]) => Promise<void>;
   /** Removes the token and the cached responses and files. Drafts stay until the same user signs in again. */
   expireSession: () => Promise<void>;
   /** Removes everything that the account has stored on the device. */
@@ -25,6 +26,13 @@ export async function loadSessionStore(dependencies: Dependencies, queryClient: 
   function setSession(nextSession: Session | null): void {
     session = nextSession;
     listeners.forEach((listener) => listener());
+  }
+
+  async function updateUser(user: User): Promise<void> {
+    if (session?.user.id !== user.id) return;
+    const updatedSession = { ...session, user };
+    setSession(updatedSession);
+    await saveSession(dependencies, updatedSession);
   }
 
   async function expireSession(): Promise<void> {
@@ -49,11 +57,11 @@ export async function loadSessionStore(dependencies: Dependencies, queryClient: 
       queryClient.clear();
       setSession(newSession);
     },
-    async updateUser(user) {
-      if (session?.user.id !== user.id) return;
-      const updatedSession = { ...session, user };
-      setSession(updatedSession);
-      await saveSession(dependencies, updatedSession);
+    updateUser,
+    async updateTrades(userId, trades) {
+      if (session?.user.id === userId && session.user.trades?.join() !== trades.join()) {
+        await updateUser({ ...session.user, trades });
+      }
     },
     expireSession,
     async endSession() {

@@ -16,7 +16,10 @@ export async function loadSession({ storage, secureStore }: Stores): Promise<Ses
   }
   // Android rejects if the token's key is lost, such as after a restore from a backup. The user then signs in again.
   const token = await secureStore.getItem(TOKEN_KEY).catch(() => null);
-  return token === null ? null : { token, user: JSON.parse(userJson) as User };
+  if (token === null) return null;
+  const user = JSON.parse(userJson) as User;
+  // An earlier release has stored the user without `trades`.
+  return { token, user: { ...user, trades: user.trades ?? null } };
 }
 
 export async function saveSession({ storage, secureStore }: Stores, { token, user }: Session): Promise<void> {

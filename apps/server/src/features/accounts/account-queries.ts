@@ -6,7 +6,8 @@ import { createNotFoundError } from '../../http/api-error.ts';
 export function getUserById(database: Database, userId: string): Promise<User> {
   return database
     .selectFrom('users')
-    .select(['id', 'email', 'role', 'locale', 'analyticsConsent', 'disclaimerAcceptedAt', 'createdAt'])
+    .leftJoin('tradespersonProfiles', 'tradespersonProfiles.userId', 'users.id')
+    .select(['id', 'email', 'role', 'trades', 'locale', 'analyticsConsent', 'disclaimerAcceptedAt', 'users.createdAt'])
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .$narrowType<{ email: NotNull }>()

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createUser, requestSignInCode } from '../../../test/factories/account-factories.ts';
+import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();
@@ -36,6 +37,14 @@ it('returns the same account on a later sign-in', async () => {
   const response = await postSession(await requestNextCode());
 
   expect(response.body.user).toMatchObject({ id: user.id, role: 'company' });
+});
+
+it("returns the trades of a tradesperson's profile", async () => {
+  await createTradesperson(server, { email: EMAIL, trades: ['welder', 'painter'] });
+
+  const response = await postSession(await requestNextCode());
+
+  expect(response.body.user.trades).toEqual(['welder', 'painter']);
 });
 
 it('accepts a code with spaces', async () => {
