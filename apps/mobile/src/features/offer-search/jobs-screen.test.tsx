@@ -1,14 +1,11 @@
-import { userSchema } from '@fach/domain/accounts/account-schemas';
 import { createOffer } from '@fach/server/test/factories/offer-factories';
 import { createTradesperson } from '@fach/server/test/factories/profile-factories';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createTestDevice } from '../../../test/create-test-device.tsx';
 import { pickLocality } from '../../../test/pick-locality.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { fillField, pickOption, pressButton, pressControl } from '../../../test/user-actions.ts';
-import { saveSession } from '../sign-in/stored-session.ts';
 
 const server = setUpTestServer();
 
@@ -102,17 +99,6 @@ describe('trades', () => {
     await renderApp(server, { user });
 
     expect(await screen.findByRole('button', { name: 'Remove Roofer' })).toBeVisible();
-  });
-
-  it('requests no unfiltered offers when the stored user has no trades field', async () => {
-    const user = await createTradesperson(server, { trades: ['welder'] });
-    const device = createTestDevice(server);
-    await saveSession(device, { token: user.token, user: userSchema.omit({ trades: true }).parse(user) });
-
-    await renderApp(server, { device });
-
-    await screen.findByRole('button', { name: 'Remove Welder' });
-    expect(device.requests).not.toContain('GET /offers');
   });
 });
 

@@ -11,8 +11,7 @@ import { OfferResults } from './offer-results.tsx';
 import { EMPTY_SEARCH, type OfferSearch, updateFilters } from './offer-search.ts';
 import { useStoredOfferSearch } from './use-stored-offer-search.ts';
 
-/** `defaultSearch` is undefined while it is loading. */
-function OfferSearchView({ defaultSearch }: { defaultSearch: OfferSearch | undefined }): ReactNode {
+function OfferSearchView({ defaultSearch }: { defaultSearch: OfferSearch }): ReactNode {
   const [search, changeSearch] = useStoredOfferSearch(defaultSearch);
   if (!search) {
     return (
@@ -30,12 +29,11 @@ function OfferSearchView({ defaultSearch }: { defaultSearch: OfferSearch | undef
 }
 
 function TradespersonSearchView(): ReactNode {
-  const { data: profile, isLoading } = useProfileQuery();
+  const { data: profile } = useProfileQuery();
   // The session's copy outlives the query cache, so the request for offers does not wait for the profile.
   const sessionTrades = useSession()?.user.trades;
-  const trades = profile?.trades ?? sessionTrades;
-  const defaultSearch = isLoading && !trades ? undefined : updateFilters(EMPTY_SEARCH, { trade: trades ?? [] });
-  return <OfferSearchView defaultSearch={defaultSearch} />;
+  const trade = profile?.trades ?? sessionTrades ?? [];
+  return <OfferSearchView defaultSearch={updateFilters(EMPTY_SEARCH, { trade })} />;
 }
 
 export function JobsScreen(): ReactNode {

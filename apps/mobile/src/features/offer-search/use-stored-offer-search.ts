@@ -7,7 +7,7 @@ import { loadOfferSearch, saveOfferSearch } from './stored-offer-search.ts';
 
 /** Returns the user's last search, or `defaultSearch` if there is none, or undefined while it is being read. */
 export function useStoredOfferSearch(
-  defaultSearch: OfferSearch | undefined,
+  defaultSearch: OfferSearch,
 ): [search: OfferSearch | undefined, changeSearch: (search: OfferSearch) => void] {
   const { storage } = useDependencies();
   const userId = useSession()?.user.id;

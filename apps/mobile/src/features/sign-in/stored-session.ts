@@ -6,8 +6,6 @@ const TOKEN_KEY = 'session-token';
 const USER_KEY = 'session-user';
 
 type Stores = Pick<Dependencies, 'storage' | 'secureStore'>;
-/** A user that an earlier release has stored lacks `trades`. */
-type StoredUser = Omit<User, 'trades'> & Partial<Pick<User, 'trades'>>;
 
 export async function loadSession({ storage, secureStore }: Stores): Promise<Session | null> {
   const userJson = await storage.getItem(USER_KEY);
@@ -18,7 +16,7 @@ export async function loadSession({ storage, secureStore }: Stores): Promise<Ses
   }
   // Android rejects if the token's key is lost, such as after a restore from a backup. The user then signs in again.
   const token = await secureStore.getItem(TOKEN_KEY).catch(() => null);
-  return token === null ? null : { token, user: { trades: null, ...(JSON.parse(userJson) as StoredUser) } };
+  return token === null ? null : { token, user: JSON.parse(userJson) as User };
 }
 
 export async function saveSession({ storage, secureStore }: Stores, { token, user }: Session): Promise<void> {
