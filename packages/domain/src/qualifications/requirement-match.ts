@@ -44,13 +44,9 @@ export function isExpired({ validUntil }: Pick<Qualification, 'validUntil'>, tod
   return validUntil !== null && validUntil < today;
 }
 
-function listCoveredCodes(heldCode: string): string[] {
-  return [heldCode, ...(findQualificationDefinition(heldCode)?.implies ?? [])];
-}
-
 /** Whether `heldCode` is `requiredCode` or implies it. */
 export function coversQualification(heldCode: string, requiredCode: string): boolean {
-  return listCoveredCodes(heldCode).includes(requiredCode);
+  return heldCode === requiredCode || (findQualificationDefinition(heldCode)?.implies ?? []).includes(requiredCode);
 }
 
 /** Whether `heldCode`, or a qualification that it implies, is comparable to `requiredCode`. */
