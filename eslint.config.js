@@ -25,6 +25,11 @@ const ICON_INDEX_IMPORT = {
   allowTypeImports: true,
   message: 'Import lucide-react-native/icons/<name>; the index adds every icon to the bundle.',
 };
+const ROW_TO_JSON_IMPORTS = {
+  group: ['kysely/helpers/postgres'],
+  importNames: ['jsonArrayFrom', 'jsonObjectFrom'],
+  message: 'Use jsonBuildObject. Only column names are mapped to camelCase, so these would return snake_case keys.',
+};
 
 function restrictImports(files, patterns, ignores = []) {
   return { files, ignores: [...TEST_FILES, ...ignores], rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -69,7 +74,7 @@ export default defineConfig(
   restrictImports(['apps/*/src/**', 'apps/mobile/index.ts'], [DEV_IMPORTS, APP_IMPORTS, ICON_INDEX_IMPORT]),
   restrictImports(
     ['apps/*/src/**', 'packages/domain/src/**'],
-    [DEV_IMPORTS, APP_IMPORTS, ICON_INDEX_IMPORT, ADAPTER_IMPORTS],
+    [DEV_IMPORTS, APP_IMPORTS, ICON_INDEX_IMPORT, ADAPTER_IMPORTS, ROW_TO_JSON_IMPORTS],
     ['apps/*/src/adapters/**', 'apps/server/src/create-production-dependencies.ts'],
   ),
   {

@@ -3,7 +3,7 @@ import { createExpoPushSender } from './adapters/expo-push-sender.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { createSystemClock } from './adapters/system-clock.ts';
 import type { Config } from './config.ts';
-import { createDatabase } from './database/database.ts';
+import { createConnectionPool, createDatabase } from './database/database.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createLogger } from './logging/create-logger.ts';
 import type { Analytics } from './ports/analytics.ts';
@@ -33,11 +33,11 @@ export async function createProductionDependencies(
   config: Config,
   databaseTimeoutSeconds?: number,
 ): Promise<Dependencies> {
-  const connectionQueue = { length: 0 };
+  const pool = createConnectionPool(config.DATABASE_URL, { timeoutSeconds: databaseTimeoutSeconds });
   return {
     config,
-    connectionQueue,
-    database: createDatabase(config.DATABASE_URL, { timeoutSeconds: databaseTimeoutSeconds, connectionQueue }),
+    database: createDatabase(pool),
+    countWaitingQueries: () => pool.stats.waiting,
     clock: createSystemClock(),
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

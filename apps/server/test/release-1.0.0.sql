@@ -50,17 +50,14 @@ CREATE TABLE public.blocks (
     CONSTRAINT blocks_check CHECK ((blocker_id <> blocked_id))
 );
 CREATE TABLE public.candidate_listings (
-    user_id uuid NOT NULL,
-    term text NOT NULL COLLATE pg_catalog."C",
-    created_at timestamp(3) with time zone NOT NULL,
-    region text NOT NULL,
-    city_key text NOT NULL,
-    locality_id integer,
-    language_codes text[] NOT NULL,
-    work_countries text[] NOT NULL,
-    qualification_codes text[] NOT NULL
+    id uuid NOT NULL,
+    listed_at timestamp(3) with time zone NOT NULL,
+    latitude double precision,
+    longitude double precision,
+    is_visible boolean NOT NULL,
+    search_vector tsvector NOT NULL
 )
-WITH (autovacuum_vacuum_scale_factor='0.002', autovacuum_vacuum_insert_scale_factor='0.002');
+WITH (fillfactor='90');
 CREATE TABLE public.company_profiles (
     user_id uuid NOT NULL,
     name text NOT NULL,
@@ -149,7 +146,7 @@ CREATE TABLE public.invitations (
 );
 CREATE TABLE public.job_alert_matches (
     offer_id uuid NOT NULL,
-    job_alert_id uuid NOT NULL
+    job_alert_ids uuid[] NOT NULL
 );
 CREATE TABLE public.job_alerts (
     id uuid NOT NULL,
@@ -158,7 +155,7 @@ CREATE TABLE public.job_alerts (
     created_at timestamp(3) with time zone NOT NULL,
     filters jsonb NOT NULL,
     filters_hash text NOT NULL,
-    search_query tsquery,
+    search_query tsquery NOT NULL,
     locality_id integer,
     radius_km double precision,
     min_hourly_pay integer,
@@ -233,6 +230,16 @@ CREATE TABLE public.notifications (
     read_at timestamp(3) with time zone,
     is_email_pending boolean NOT NULL
 );
+CREATE TABLE public.offer_listings (
+    id uuid NOT NULL,
+    listed_at timestamp(3) with time zone NOT NULL,
+    latitude double precision,
+    longitude double precision,
+    max_hourly_pay integer,
+    search_vector tsvector NOT NULL
+)
+WITH (fillfactor='90');
+ALTER TABLE ONLY public.offer_listings ALTER COLUMN search_vector SET STORAGE EXTERNAL;
 CREATE TABLE public.offers (
     id uuid NOT NULL,
     company_id uuid NOT NULL,
@@ -243,15 +250,10 @@ CREATE TABLE public.offers (
     requirements text NOT NULL,
     region text NOT NULL,
     city text NOT NULL,
-    city_key text NOT NULL,
     locality_id integer,
     pay jsonb,
     pay_text text,
-    max_hourly_pay integer,
-    pay_currency text GENERATED ALWAYS AS ((pay ->> 'currency'::text)) STORED,
-    pay_basis text GENERATED ALWAYS AS ((pay ->> 'basis'::text)) STORED,
     work_conditions jsonb NOT NULL,
-    contract_form text GENERATED ALWAYS AS ((work_conditions ->> 'contractForm'::text)) STORED,
     accommodation text GENERATED ALWAYS AS ((work_conditions ->> 'accommodation'::text)) STORED,
     required_qualifications text[] NOT NULL,
     required_languages jsonb NOT NULL,
@@ -264,15 +266,11 @@ CREATE TABLE public.offers (
     expires_at timestamp(3) with time zone NOT NULL,
     expiry_reminded_at timestamp(3) with time zone,
     removed_at timestamp(3) with time zone,
-    locality_position point,
-    search_vector tsvector DEFAULT ''::tsvector NOT NULL,
     CONSTRAINT offers_check CHECK (((status = 'closed'::text) = (closed_at IS NOT NULL))),
     CONSTRAINT offers_check1 CHECK (((removed_at IS NULL) OR (status = 'closed'::text))),
     CONSTRAINT offers_status_check CHECK ((status = ANY (ARRAY['open'::text, 'closed'::text]))),
     CONSTRAINT offers_type_check CHECK ((type = ANY (ARRAY['job'::text, 'contract'::text])))
-)
-WITH (toast_tuple_target='8160');
-ALTER TABLE ONLY public.offers ALTER COLUMN search_vector SET STORAGE MAIN;
+);
 CREATE TABLE public.operator_sessions (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     email text NOT NULL,
@@ -292,9 +290,10 @@ CREATE TABLE public.profile_views (
 );
 CREATE TABLE public.push_batches (
     id bigint NOT NULL,
-    deliveries jsonb NOT NULL,
+    deliveries json NOT NULL,
     attempt_count integer DEFAULT 0 NOT NULL
 );
+ALTER TABLE ONLY public.push_batches ALTER COLUMN deliveries SET STORAGE EXTERNAL;
 ALTER TABLE public.push_batches ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
     SEQUENCE NAME public.push_batches_id_seq
     START WITH 1
@@ -400,7 +399,6 @@ CREATE TABLE public.tradesperson_profiles (
     skills text[] DEFAULT '{}'::text[] NOT NULL,
     region text,
     city text,
-    city_key text,
     locality_id integer,
     availability text,
     available_from date,
@@ -454,10 +452,8 @@ INSERT INTO public.blocks VALUES
 	('f86ec95d-3dea-4cf8-8403-e0024b17168f', '28ccdf56-6b52-4143-9ae4-e374b7b62e10', NULL, '2027-01-08 09:34:44.145+00'),
 	('28ccdf56-6b52-4143-9ae4-e374b7b62e10', 'f86ec95d-3dea-4cf8-8403-e0024b17168f', 'companymarker', '2027-01-08 09:34:44.145+00');
 INSERT INTO public.candidate_listings VALUES
-	('650177c4-9c30-441c-97b6-ff7fe99240a2', 'region:PL-22', '2027-01-08 09:34:40.423+00', 'PL-22', 'gdynia', 3099424, '{}', '{}', '{iso_9606_1_141}'),
-	('650177c4-9c30-441c-97b6-ff7fe99240a2', 'qualification:iso_9606_1_141', '2027-01-08 09:34:40.423+00', 'PL-22', 'gdynia', 3099424, '{}', '{}', '{iso_9606_1_141}'),
-	('650177c4-9c30-441c-97b6-ff7fe99240a2', 'all', '2027-01-08 09:34:40.423+00', 'PL-22', 'gdynia', 3099424, '{}', '{}', '{iso_9606_1_141}'),
-	('650177c4-9c30-441c-97b6-ff7fe99240a2', 'trade:welder', '2027-01-08 09:34:40.423+00', 'PL-22', 'gdynia', 3099424, '{}', '{}', '{iso_9606_1_141}');
+	('650177c4-9c30-441c-97b6-ff7fe99240a2', '2027-01-08 09:34:40.423+00', 54.51889, 18.53188, true, '''#'' ''#availability=available_now'' ''#cell=100:11:60'' ''#cell=12.5:91:484'' ''#cell=200:5:30'' ''#cell=25:45:242'' ''#cell=50:22:121'' ''#city=gdynia'' ''#period=12:41652'' ''#period=2400:208'' ''#period=480:1041'' ''#period=96:5206'' ''#qualification=iso_9606_1_141'' ''#region=PL-22'' ''#trade=welder'''),
+	('28ccdf56-6b52-4143-9ae4-e374b7b62e10', '2027-01-08 09:34:44.107+00', 54.51889, 18.53188, false, '''#'' ''#availability=available_now'' ''#cell=100:11:60'' ''#cell=12.5:91:484'' ''#cell=200:5:30'' ''#cell=25:45:242'' ''#cell=50:22:121'' ''#city=gdynia'' ''#period=12:41652'' ''#period=2400:208'' ''#period=480:1041'' ''#period=96:5206'' ''#region=PL-22'' ''#trade=welder''');
 INSERT INTO public.company_profiles VALUES
 	('f86ec95d-3dea-4cf8-8403-e0024b17168f', 'companymarker', NULL, 'companymarker', 'PL-22', 'Gdańsk', 3099434, '344a0ba0-48de-45a7-bf43-68324b689218', 'companymarker@example.com', NULL, NULL),
 	('54434329-8664-4280-b6aa-a7da1abdbba0', 'Odra Stal', NULL, '', 'PL-22', 'Gdańsk', 3099434, NULL, 'praca@odra-stal.example', NULL, NULL);
@@ -474,9 +470,9 @@ INSERT INTO public.expiry_reminders VALUES
 INSERT INTO public.invitations VALUES
 	('2cd005a9-522c-49de-9104-f524429a2557', 'ca2734f9-e19c-4774-b6b0-c6184a917703', 'f86ec95d-3dea-4cf8-8403-e0024b17168f', '650177c4-9c30-441c-97b6-ff7fe99240a2', '2027-01-08 09:34:42.634+00', NULL);
 INSERT INTO public.job_alert_matches VALUES
-	('ca2734f9-e19c-4774-b6b0-c6184a917703', '544885d3-e9bd-4021-88c6-ea9de18f67af');
+	('ca2734f9-e19c-4774-b6b0-c6184a917703', '{544885d3-e9bd-4021-88c6-ea9de18f67af}');
 INSERT INTO public.job_alerts VALUES
-	('544885d3-e9bd-4021-88c6-ea9de18f67af', '650177c4-9c30-441c-97b6-ff7fe99240a2', true, '2027-01-08 09:34:41.694+00', '{"searchText": "tradespersonmarker"}', 'evcLdMvZj7TRSwFJZMiva1lWBmZEc_DdVzMEi8Gs1o8', '''tradespersonmarker'':*', NULL, NULL, NULL, '{*}', '{*}');
+	('544885d3-e9bd-4021-88c6-ea9de18f67af', '650177c4-9c30-441c-97b6-ff7fe99240a2', true, '2027-01-08 09:34:41.694+00', '{"searchText": "tradespersonmarker"}', '1jxjUIt7C4WWk6K8etfyE9JruQ2NA0zh0Ln86jL3ojA', '''tradespersonmarker'' | ''#cityWord=tradespersonmarker''', NULL, NULL, NULL, '{*}', '{*}');
 INSERT INTO public.kysely_migration VALUES
 	('001-accounts', '2027-01-08T09:33:49.954Z'),
 	('002-rate-limits', '2027-01-08T09:33:49.957Z'),
@@ -526,8 +522,10 @@ INSERT INTO public.notifications VALUES
 	('650177c4-9c30-441c-97b6-ff7fe99240a2', '2027-01-08 09:34:43.006+00', '56aa7e81-5675-4e5b-a0eb-2bb2dad58052', DEFAULT, '{"type": "application_status", "applicationId": "35f3a7c4-3775-4ecb-8110-9635cf27110d"}', 'shortlisted', NULL, NULL, true),
 	('f86ec95d-3dea-4cf8-8403-e0024b17168f', '2027-01-08 09:34:43.428+00', '212795ce-7ed7-426b-b06e-0ee503d54484', DEFAULT, '{"type": "message", "applicationId": "35f3a7c4-3775-4ecb-8110-9635cf27110d"}', 'shortlisted', NULL, NULL, true),
 	('650177c4-9c30-441c-97b6-ff7fe99240a2', '2027-01-08 09:34:43.542+00', '7d1b3655-55a8-4170-bba3-a4a3d04cf0ad', DEFAULT, '{"type": "message", "applicationId": "35f3a7c4-3775-4ecb-8110-9635cf27110d"}', 'shortlisted', NULL, NULL, true);
+INSERT INTO public.offer_listings VALUES
+	('ca2734f9-e19c-4774-b6b0-c6184a917703', '2027-01-08 09:34:42.315+00', 54.35227, 18.64912, NULL, '''#'' ''#cell=100:11:60'' ''#cell=12.5:92:482'' ''#cell=200:5:30'' ''#cell=25:46:241'' ''#cell=50:23:120'' ''#city=gdansk'' ''#cityWord=gdansk'' ''#companyId=f86ec95d-3dea-4cf8-8403-e0024b17168f'' ''#country=PL'' ''#period=1:499833'' ''#period=64:7809'' ''#period=8:62479'' ''#region=PL-22'' ''#trade=welder'' ''#type=job'' ''c'' ''co'' ''com'' ''comp'' ''compa'' ''compan'' ''company'' ''companym'' ''companyma'' ''companymar'' ''companymark'' ''companymarke'' ''companymarker'' ''m'' ''ma'' ''mag'' ''mi'' ''mig'' ''w'' ''we'' ''wel'' ''weld'' ''welde'' ''welder''');
 INSERT INTO public.offers VALUES
-	('ca2734f9-e19c-4774-b6b0-c6184a917703', 'f86ec95d-3dea-4cf8-8403-e0024b17168f', 'Welder MIG/MAG', 'welder', 'job', 'companymarker', 'companymarker', 'PL-22', 'Gdańsk', 'gdansk', 3099434, NULL, 'companymarker', NULL, DEFAULT, DEFAULT, '{"rotation": null, "transport": null, "weeklyHours": null, "contractForm": null, "accommodation": null, "dailyAllowance": null, "contractCountry": null, "accommodationMonthlyCost": null}', DEFAULT, DEFAULT, '{}', '[]', NULL, 'open', '2027-01-08 09:34:42.315+00', '2027-01-08 09:34:42.315+00', '2027-01-08 09:34:42.315+00', NULL, '2027-03-09 09:34:42.315+00', NULL, NULL, '(18.64912,54.35227)', '''#'' ''#city=gdansk'' ''#companyId=f86ec95d-3dea-4cf8-8403-e0024b17168f'' ''#country=PL'' ''#region=PL-22'' ''#trade=welder'' ''#type=job'' ''c'' ''co'' ''companymarker'' ''g'' ''gd'' ''gdansk'' ''m'' ''ma'' ''mag'' ''mi'' ''mig'' ''w'' ''we'' ''welder''');
+	('ca2734f9-e19c-4774-b6b0-c6184a917703', 'f86ec95d-3dea-4cf8-8403-e0024b17168f', 'Welder MIG/MAG', 'welder', 'job', 'companymarker', 'companymarker', 'PL-22', 'Gdańsk', 3099434, NULL, 'companymarker', '{"rotation": null, "transport": null, "weeklyHours": null, "contractForm": null, "accommodation": null, "dailyAllowance": null, "contractCountry": null, "accommodationMonthlyCost": null}', DEFAULT, '{}', '[]', NULL, 'open', '2027-01-08 09:34:42.315+00', '2027-01-08 09:34:42.315+00', '2027-01-08 09:34:42.315+00', NULL, '2027-03-09 09:34:42.315+00', NULL, NULL);
 INSERT INTO public.operator_sessions VALUES
 	('c5bf58af-09ba-4979-acb2-4aeaa868b9c8', 'operator@example.com', '2027-01-08 17:34:40.271+00');
 INSERT INTO public.profile_views VALUES
@@ -571,8 +569,8 @@ INSERT INTO public.sign_in_challenges VALUES
 	('3ab76267-730d-452c-881e-b9907010bb54', '49874417-b5cf-48b5-8465-9957150f03f2@example.com', '127.0.0.1', 'en', '\xd35f3a076bca3eef999023791fa56777e1847205c2da1edcac1d1dea1ab1e682', 6, 0, '2027-01-08 09:34:43.645+00', '2027-01-08 09:44:43.645+00', '2027-01-08 09:34:43.833+00'),
 	('fbfd6091-f3df-4def-8f1d-29d9afc6747c', 'dbcb9d1f-663e-4f44-956e-4420d1ac0b1e@example.com', '127.0.0.1', 'en', '\x33b627c6861183a9f9a682afe069e33ce222697f15b1264df4731467b95f2336', 6, 0, '2027-01-08 09:34:44.065+00', '2027-01-08 09:44:44.065+00', '2027-01-08 09:34:44.082+00');
 INSERT INTO public.tradesperson_profiles VALUES
-	('650177c4-9c30-441c-97b6-ff7fe99240a2', 'tradespersonmarker', 'tradespersonmarker', '{welder}', '{tradespersonmarker}', 'PL-22', 'Gdynia', 'gdynia', 3099424, 'available_now', NULL, NULL, '[]', '{}', true, false, true, '2027-01-08 09:34:40.423+00'),
-	('28ccdf56-6b52-4143-9ae4-e374b7b62e10', 'Marek Sowa', '', '{welder}', '{}', 'PL-22', 'Gdynia', 'gdynia', 3099424, 'available_now', NULL, NULL, '[]', '{}', false, false, true, '2027-01-08 09:34:44.107+00');
+	('650177c4-9c30-441c-97b6-ff7fe99240a2', 'tradespersonmarker', 'tradespersonmarker', '{welder}', '{tradespersonmarker}', 'PL-22', 'Gdynia', 3099424, 'available_now', NULL, NULL, '[]', '{}', true, false, true, '2027-01-08 09:34:40.423+00'),
+	('28ccdf56-6b52-4143-9ae4-e374b7b62e10', 'Marek Sowa', '', '{welder}', '{}', 'PL-22', 'Gdynia', 3099424, 'available_now', NULL, NULL, '[]', '{}', false, false, true, '2027-01-08 09:34:44.107+00');
 INSERT INTO public.users VALUES
 	('650177c4-9c30-441c-97b6-ff7fe99240a2', 'tradespersonmarker@example.com', 'tradesperson', 'en', false, '2027-01-08 09:34:40.423+00', '2027-01-08 09:34:40.271+00', NULL, NULL),
 	('f86ec95d-3dea-4cf8-8403-e0024b17168f', 'companymarker@example.com', 'company', 'en', false, '2027-01-08 09:34:41.915+00', '2027-01-08 09:34:41.874+00', NULL, NULL),
@@ -601,7 +599,7 @@ ALTER TABLE ONLY public.attached_cvs
 ALTER TABLE ONLY public.blocks
     ADD CONSTRAINT blocks_pkey PRIMARY KEY (blocker_id, blocked_id);
 ALTER TABLE ONLY public.candidate_listings
-    ADD CONSTRAINT candidate_listings_pkey PRIMARY KEY (user_id, term);
+    ADD CONSTRAINT candidate_listings_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.company_profiles
     ADD CONSTRAINT company_profiles_pkey PRIMARY KEY (user_id);
 ALTER TABLE ONLY public.cv_files
@@ -627,7 +625,7 @@ ALTER TABLE ONLY public.invitations
 ALTER TABLE ONLY public.invitations
     ADD CONSTRAINT invitations_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.job_alert_matches
-    ADD CONSTRAINT job_alert_matches_pkey PRIMARY KEY (offer_id, job_alert_id);
+    ADD CONSTRAINT job_alert_matches_pkey PRIMARY KEY (offer_id);
 ALTER TABLE ONLY public.job_alerts
     ADD CONSTRAINT job_alerts_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.job_alerts
@@ -648,6 +646,8 @@ ALTER TABLE ONLY public.notification_settings
     ADD CONSTRAINT notification_settings_pkey PRIMARY KEY (user_id);
 ALTER TABLE ONLY public.notifications
     ADD CONSTRAINT notifications_pkey PRIMARY KEY (user_id, created_at, id);
+ALTER TABLE ONLY public.offer_listings
+    ADD CONSTRAINT offer_listings_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.offers
     ADD CONSTRAINT offers_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.operator_sessions
@@ -698,9 +698,8 @@ CREATE INDEX applications_tradesperson_index ON public.applications USING btree 
 CREATE INDEX applications_unanswered_index ON public.applications USING btree (created_at) INCLUDE (company_id) WHERE ((status = 'submitted'::text) AND (responded_at IS NULL));
 CREATE INDEX attached_cvs_file_index ON public.attached_cvs USING btree (file_key);
 CREATE INDEX blocks_blocked_index ON public.blocks USING btree (blocked_id, blocker_id);
-CREATE INDEX candidate_listings_city_index ON public.candidate_listings USING btree (city_key, term, created_at, user_id);
-CREATE INDEX candidate_listings_locality_index ON public.candidate_listings USING btree (locality_id, term);
-CREATE INDEX candidate_listings_search_index ON public.candidate_listings USING btree (term, created_at, user_id) INCLUDE (region, locality_id, language_codes, work_countries, qualification_codes);
+CREATE INDEX candidate_listings_search_index ON public.candidate_listings USING gin (search_vector) WITH (fastupdate=off);
+CREATE INDEX candidate_listings_time_index ON public.candidate_listings USING btree (listed_at);
 CREATE UNIQUE INDEX company_profiles_logo_index ON public.company_profiles USING btree (logo_key) WHERE (logo_key IS NOT NULL);
 CREATE INDEX documents_valid_until_index ON public.documents USING btree (valid_until) WHERE (valid_until IS NOT NULL);
 CREATE INDEX education_entries_user_index ON public.education_entries USING btree (user_id);
@@ -717,16 +716,16 @@ CREATE INDEX moderation_actions_offer_index ON public.moderation_actions USING b
 CREATE INDEX moderation_actions_user_index ON public.moderation_actions USING btree (user_id, created_at, id);
 CREATE INDEX notifications_created_index ON public.notifications USING btree (created_at);
 CREATE INDEX notifications_email_index ON public.notifications USING btree (created_at, user_id) WHERE is_email_pending;
-CREATE INDEX offers_company_index ON public.offers USING btree (company_id, status, published_at, id);
+CREATE INDEX offer_listings_search_index ON public.offer_listings USING gin (search_vector) WITH (gin_pending_list_limit='256');
+CREATE INDEX offer_listings_time_index ON public.offer_listings USING btree (listed_at);
+CREATE INDEX offers_company_index ON public.offers USING btree (company_id, published_at, id);
+CREATE INDEX offers_company_status_index ON public.offers USING btree (company_id, status, published_at, id);
 CREATE INDEX offers_expiry_index ON public.offers USING btree (expires_at) WHERE (status = 'open'::text);
 CREATE INDEX offers_expiry_reminder_index ON public.offers USING btree (expires_at) WHERE ((status = 'open'::text) AND (expiry_reminded_at IS NULL));
-CREATE INDEX offers_open_city_index ON public.offers USING btree (city_key, published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
-CREATE INDEX offers_open_index ON public.offers USING btree (published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
-CREATE INDEX offers_open_position_index ON public.offers USING gist (locality_position) WHERE (closed_at IS NULL);
-CREATE INDEX offers_open_region_index ON public.offers USING btree (region, published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
-CREATE INDEX offers_open_region_trade_index ON public.offers USING btree (region, trade, published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
-CREATE INDEX offers_open_search_index ON public.offers USING gin (search_vector) WITH (fastupdate=off) WHERE (status = 'open'::text);
-CREATE INDEX offers_open_trade_index ON public.offers USING btree (trade, published_at, id) INCLUDE (locality_position) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_index ON public.offers USING btree (published_at, id) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_region_index ON public.offers USING btree (region, published_at, id) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_region_trade_index ON public.offers USING btree (region, trade, published_at, id) WHERE (status = 'open'::text);
+CREATE INDEX offers_open_trade_index ON public.offers USING btree (trade, published_at, id) WHERE (status = 'open'::text);
 CREATE INDEX profile_views_expiry_index ON public.profile_views USING btree (viewed_at);
 CREATE INDEX profile_views_tradesperson_index ON public.profile_views USING btree (tradesperson_id, viewed_at, id);
 CREATE INDEX push_tokens_session_index ON public.push_tokens USING btree (session_id);
@@ -764,7 +763,7 @@ ALTER TABLE ONLY public.blocks
 ALTER TABLE ONLY public.blocks
     ADD CONSTRAINT blocks_blocker_id_fkey FOREIGN KEY (blocker_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.candidate_listings
-    ADD CONSTRAINT candidate_listings_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.tradesperson_profiles(user_id) ON DELETE CASCADE;
+    ADD CONSTRAINT candidate_listings_id_fkey FOREIGN KEY (id) REFERENCES public.tradesperson_profiles(user_id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.company_profiles
     ADD CONSTRAINT company_profiles_locality_id_fkey FOREIGN KEY (locality_id) REFERENCES public.localities(id);
 ALTER TABLE ONLY public.company_profiles
@@ -785,6 +784,8 @@ ALTER TABLE ONLY public.invitations
     ADD CONSTRAINT invitations_company_id_fkey FOREIGN KEY (company_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.invitations
     ADD CONSTRAINT invitations_offer_id_fkey FOREIGN KEY (offer_id) REFERENCES public.offers(id);
+ALTER TABLE ONLY public.job_alert_matches
+    ADD CONSTRAINT job_alert_matches_offer_id_fkey FOREIGN KEY (offer_id) REFERENCES public.offers(id);
 ALTER TABLE ONLY public.job_alerts
     ADD CONSTRAINT job_alerts_locality_id_fkey FOREIGN KEY (locality_id) REFERENCES public.localities(id);
 ALTER TABLE ONLY public.job_alerts
@@ -801,6 +802,8 @@ ALTER TABLE ONLY public.moderation_actions
     ADD CONSTRAINT moderation_actions_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.notification_settings
     ADD CONSTRAINT notification_settings_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
+ALTER TABLE ONLY public.offer_listings
+    ADD CONSTRAINT offer_listings_id_fkey FOREIGN KEY (id) REFERENCES public.offers(id);
 ALTER TABLE ONLY public.offers
     ADD CONSTRAINT offers_company_id_fkey FOREIGN KEY (company_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.offers

@@ -7,7 +7,7 @@ import { createLocalDependencies } from '@fach/fakes/server/create-local-depende
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { createServer } from '../src/create-server.ts';
-import { createDatabase } from '../src/database/database.ts';
+import { createConnectionPool, createDatabase } from '../src/database/database.ts';
 import { createRunnerOptions } from '../src/jobs/create-runner-options.ts';
 import { createLogger } from '../src/logging/create-logger.ts';
 import { TASKS } from '../src/tasks.ts';
@@ -57,7 +57,7 @@ function trackHandlers(httpServer) {
  */
 export async function createTestServer({ environment = {}, databaseTimeoutSeconds = DATABASE_TIMEOUT_SECONDS } = {}) {
   const databaseUrl = await copyTemplateDatabase();
-  const database = createDatabase(databaseUrl, { timeoutSeconds: databaseTimeoutSeconds });
+  const database = createDatabase(createConnectionPool(databaseUrl, { timeoutSeconds: databaseTimeoutSeconds }));
   // The tables that a migration fills keep their rows between tests.
   const dataTableNames = await listEmptyTables(database);
   let httpServer;

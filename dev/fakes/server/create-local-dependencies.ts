@@ -1,6 +1,6 @@
 import { createDirectoryFileStore } from '@fach/server/adapters/directory-file-store';
 import { configSchema } from '@fach/server/config';
-import { createDatabase } from '@fach/server/database/database';
+import { createConnectionPool, createDatabase } from '@fach/server/database/database';
 import type { Dependencies } from '@fach/server/dependencies';
 import { createLogger } from '@fach/server/logging/create-logger';
 import { createFakeAnalytics, type FakeAnalytics } from './fake-analytics.ts';
@@ -33,13 +33,13 @@ export const LOCAL_ENVIRONMENT_DEFAULTS = {
 /** A real database and file directory, with a fake for every other service. */
 export function createLocalDependencies(
   environment: LocalEnvironment,
-  database = createDatabase(environment.DATABASE_URL),
+  database = createDatabase(createConnectionPool(environment.DATABASE_URL)),
 ): LocalDependencies {
   const config = configSchema.parse({ ...LOCAL_ENVIRONMENT_DEFAULTS, LOG_LEVEL: 'warn', ...environment });
   return {
     config,
     database,
-    connectionQueue: { length: 0 },
+    countWaitingQueries: () => 0,
     logger: createLogger(config.LOG_LEVEL),
     fileStore: createDirectoryFileStore(environment.FILE_DIRECTORY),
     clock: createFakeClock(),

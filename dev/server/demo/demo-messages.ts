@@ -2,7 +2,7 @@ import { getToday } from '@fach/domain/dates/dates';
 import { addDuration } from '@fach/domain/dates/durations';
 import type { NewMessage } from '@fach/domain/messages/message-schemas';
 import type { LocalDependencies } from '@fach/fakes/server/create-local-dependencies';
-import { selectCandidateSummaries } from '@fach/server/features/candidates/candidate-queries';
+import { createCandidateViewer, selectCandidateSummaries } from '@fach/server/features/candidates/candidate-queries';
 import { declineInvitation } from '@fach/server/features/invitations/decline-invitation';
 import { inviteCandidate } from '@fach/server/features/invitations/invite-candidate';
 import { sendMessage } from '@fach/server/features/messages/send-message';
@@ -39,11 +39,12 @@ function buildConversation({ status, offer }: DemoApplication): NewMessage[] {
 async function createDemoInvitations(dependencies: LocalDependencies, marketplace: DemoMarketplace): Promise<void> {
   setClockHoursAgo(dependencies, 2);
   for (const offer of marketplace.offers.slice(0, INVITING_OFFER_COUNT)) {
-    const visibleCandidates = await selectCandidateSummaries(dependencies, offer.company.id).execute();
+    const viewer = createCandidateViewer(offer.company.id, dependencies.clock.getNow());
+    const visibleCandidates = await selectCandidateSummaries(dependencies.database, viewer).execute();
     const applications = marketplace.applications.filter((application) => application.offer === offer);
     const candidates = marketplace.tradespeople
       .filter(({ trades }) => trades.includes(offer.trade))
-      .filter(({ id }) => visibleCandidates.some((candidate) => candidate.id === id))
+      .filter(({ id }) => visibleCandidates.some(({ summary }) => summary.id === id))
       .filter(({ id }) => !applications.some(({ tradesperson }) => tradesperson.id === id));
 
     for (const [index, { id: candidateId }] of candidates.entries()) {

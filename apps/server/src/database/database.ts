@@ -1,6 +1,6 @@
-import { CamelCasePlugin, Kysely } from 'kysely';
-import postgres from 'postgres';
-import { type ConnectionQueue, createDialect } from './create-dialect.ts';
+import { CamelCasePlugin, Kysely, type KyselyPlugin } from 'kysely';
+import { PostgresJSDialect } from 'kysely-postgres-js';
+import postgres, { type Sql } from 'postgres';
 import type { Tables } from './tables.ts';
 
 /** A connection pool, or a transaction on one. */
@@ -16,20 +16,33 @@ const DEFAULT_TIMEOUT_SECONDS = 3;
 // With the default work_mem, the bitmap of a search becomes lossy.
 export const PLANNER_SETTINGS = { jit: 'off', random_page_cost: 1.1, work_mem: '32MB' };
 
-interface DatabaseOptions {
-  /** Limits a statement, and the wait for a connection. 0 disables both limits. */
-  timeoutSeconds?: number;
-  connectionQueue?: ConnectionQueue;
-}
-
 function toIsoTimestamp(timestamp: string | Date): string {
   return new Date(timestamp).toISOString();
 }
 
-export function createDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
-  const { timeoutSeconds = DEFAULT_TIMEOUT_SECONDS, connectionQueue = { length: 0 } } = options;
-  const pool = postgres(databaseUrl, {
-    connection: { statement_timeout: timeoutSeconds * 1000, TimeZone: 'UTC', ...PLANNER_SETTINGS },
+/** `text` is in UTC, such as `2027-01-08 11:04:43.12+00`. Parsing it as a `Date` would take several times as long. */
+function parseTimestamp(text: string): string {
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+}
+
+/** Maps only a query's identifiers. `CamelCasePlugin` would also copy every row and JSON value of its result. */
+function createSnakeCasePlugin(): KyselyPlugin {
+  const plugin = new CamelCasePlugin();
+  return {
+    transformQuery: (query) => plugin.transformQuery(query),
+    transformResult: ({ result }) => Promise.resolve(result),
+  };
+}
+
+/** `timeoutSeconds` limits a statement, and the wait for a connection. 0 disables both limits. */
+export function createConnectionPool(databaseUrl: string, { timeoutSeconds = DEFAULT_TIMEOUT_SECONDS } = {}): Sql {
+  return postgres(databaseUrl, {
+    connection: {
+      statement_timeout: timeoutSeconds * 1000,
+      TimeZone: 'UTC',
+      DateStyle: 'ISO',
+      ...PLANNER_SETTINGS,
+    },
     connect_timeout: CONNECT_TIMEOUT_SECONDS,
     queue_timeout: timeoutSeconds,
     // statement_timeout needs a server that responds; these two end the wait for one that does not.
@@ -37,11 +50,15 @@ export function createDatabase(databaseUrl: string, options: DatabaseOptions = {
     cancel_timeout: 0.25,
     backoff: () => RECONNECT_DELAY_SECONDS,
     onnotice: () => undefined,
+    transform: { column: { from: postgres.toCamel } },
     // Dates and timestamps are read as the strings that the API returns.
     types: {
       date: { to: DATE_OID, from: [DATE_OID], serialize: String, parse: String },
-      timestamp: { to: TIMESTAMPTZ_OID, from: [TIMESTAMPTZ_OID], serialize: toIsoTimestamp, parse: toIsoTimestamp },
+      timestamp: { to: TIMESTAMPTZ_OID, from: [TIMESTAMPTZ_OID], serialize: toIsoTimestamp, parse: parseTimestamp },
     },
   });
-  return new Kysely<Tables>({ dialect: createDialect(pool, connectionQueue), plugins: [new CamelCasePlugin()] });
+}
+
+export function createDatabase(pool: Sql): Database {
+  return new Kysely<Tables>({ dialect: new PostgresJSDialect({ postgres: pool }), plugins: [createSnakeCasePlugin()] });
 }

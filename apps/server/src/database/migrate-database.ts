@@ -3,13 +3,13 @@ import path from 'node:path';
 import { Logger, runMigrations } from 'graphile-worker';
 import { FileMigrationProvider, Migrator } from 'kysely/migration';
 import { acquireLock } from './acquire-lock.ts';
-import { createDatabase } from './database.ts';
+import { createConnectionPool, createDatabase } from './database.ts';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
 /** Migrates the job queue and the application's tables, and returns the names of the applied migrations. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
-  await using database = createDatabase(databaseUrl, { timeoutSeconds: 0 });
+  await using database = createDatabase(createConnectionPool(databaseUrl, { timeoutSeconds: 0 }));
   const provider = new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_DIRECTORY });
   const migrator = new Migrator({ db: database, provider });
 

@@ -8,6 +8,7 @@ import type { EntryTables } from '../features/entries/entry-tables.ts';
 import type { FileTables } from '../features/files/file-tables.ts';
 import type { InvitationTables } from '../features/invitations/invitation-tables.ts';
 import type { JobAlertTables } from '../features/job-alerts/job-alert-tables.ts';
+import type { ListingTables } from '../features/listings/listing-tables.ts';
 import type { LocalityTables } from '../features/localities/locality-tables.ts';
 import type { MessageTables } from '../features/messages/message-tables.ts';
 import type { ModerationTables } from '../features/moderation/moderation-tables.ts';
@@ -36,6 +37,7 @@ export interface Tables
     FileTables,
     InvitationTables,
     JobAlertTables,
+    ListingTables,
     LocalityTables,
     MessageTables,
     ModerationTables,

@@ -16,7 +16,7 @@ it('accepts a client that sends no app version', async () => {
 });
 
 it('returns 503 with Retry-After while the connection queue is full', async () => {
-  server.connectionQueue.length = 200;
+  server.dependencies.countWaitingQueries = () => 200;
 
   const response = await server.createClient().get('/offers');
 
@@ -25,7 +25,7 @@ it('returns 503 with Retry-After while the connection queue is full', async () =
 });
 
 it.each(['/health/live', '/health/ready'])('answers %s while the connection queue is full', async (path) => {
-  server.connectionQueue.length = 200;
+  server.dependencies.countWaitingQueries = () => 200;
 
   expect((await server.createClient().get(path)).status).toBe(200);
 });

@@ -3,16 +3,20 @@ import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from './api-error.ts';
 import type { ApiServer } from './api-server.ts';
 
-const MAX_CONNECTION_QUEUE_LENGTH = 200;
+const MAX_WAITING_QUERY_COUNT = 200;
 
 // Numeric collation compares each part of a version as a number, so 1.10.0 follows 1.9.0.
 const VERSION_COLLATOR = new Intl.Collator('en', { numeric: true });
 
-function findAdmissionError(request: FastifyRequest, { config, connectionQueue }: Dependencies): ApiError | undefined {
+function findAdmissionError(
+  request: FastifyRequest,
+  { config, countWaitingQueries }: Dependencies,
+): ApiError | undefined {
   // A refused health check would make the load balancer move this load to the other processes.
   const isHealthCheck = request.routeOptions.url?.startsWith('/health/');
-  if (connectionQueue.length >= MAX_CONNECTION_QUEUE_LENGTH && !isHealthCheck) {
-    return new ApiError('server_overloaded', `${connectionQueue.length} queries are waiting for a connection`, {
+  const waitingQueryCount = countWaitingQueries();
+  if (waitingQueryCount >= MAX_WAITING_QUERY_COUNT && !isHealthCheck) {
+    return new ApiError('server_overloaded', `${waitingQueryCount} queries are waiting for a connection`, {
       retryAfterSeconds: 1,
     });
   }

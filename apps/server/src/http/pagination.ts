@@ -20,6 +20,17 @@ export function decodeCursor(cursor: string): SortKey {
   return result.data;
 }
 
+/** The sort key of the previous page's last row. The first page has neither field. */
+export interface PageStart {
+  lastTimestamp?: string;
+  lastId?: string;
+}
+
+export function decodePageStart(cursor: string | undefined): PageStart {
+  const [lastTimestamp, lastId] = cursor === undefined ? [] : decodeCursor(cursor);
+  return { lastTimestamp, lastId };
+}
+
 /** `rows` has up to PAGE_SIZE + 1 elements; the extra one shows that another page follows. */
 export function toPage<Row>(rows: Row[], getSortKey: (row: Row) => SortKey): Page<Row> {
   const items = rows.slice(0, PAGE_SIZE);
@@ -35,14 +46,14 @@ interface PageOptions<Column, Row> {
   getSortKey: (row: Row) => SortKey;
 }
 
-/** Selects the rows for `toPage`, newest first, after `lastSortKey`. */
+/** Selects the rows for `toPage`, newest first. */
 export function selectPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   [timestampColumn, idColumn]: SortColumns<StringReference<Tables, Table>>,
-  lastSortKey: SortKey | undefined,
+  { lastTimestamp, lastId }: PageStart = {},
 ): SelectQueryBuilder<Tables, Table, Row> {
   const sortKey = sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)})`;
-  const remainingRows = lastSortKey ? query.where(sortKey, '<', sql`(${sql.join(lastSortKey)})`) : query;
+  const remainingRows = lastId ? query.where(sortKey, '<', sql`(${lastTimestamp}, ${lastId})`) : query;
   return remainingRows
     .orderBy(timestampColumn, 'desc')
     .orderBy(idColumn, 'desc')
@@ -54,6 +65,6 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   { cursor, sortColumns, getSortKey }: PageOptions<StringReference<Tables, Table>, Row>,
 ): Promise<Page<Row>> {
-  const pageQuery = selectPage(query, sortColumns, cursor === undefined ? undefined : decodeCursor(cursor));
+  const pageQuery = selectPage(query, sortColumns, decodePageStart(cursor));
   return toPage<Row>(await pageQuery.execute(), getSortKey);
 }

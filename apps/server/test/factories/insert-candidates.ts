@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { indexCandidates } from '../../src/features/candidates/candidate-listings.ts';
+import { buildCandidateListing, selectListedCandidates } from '../../src/features/candidates/index-candidate.ts';
 
 /** Inserts `candidateCount` visible profiles without requests, for tests of large limits, and returns their ids. */
 export async function insertCandidates(server, candidateCount) {
@@ -9,11 +9,12 @@ export async function insertCandidates(server, candidateCount) {
       select gen_random_uuid() || '@example.com', 'tradesperson', 'en', now() from generate_series(1, ${candidateCount})
       returning id
     )
-    insert into tradesperson_profiles (user_id, region, city_key, is_complete, visible_in_search, created_at)
-    select id, 'PL-22', 'gdynia', true, true, now() from inserted_users
+    insert into tradesperson_profiles (user_id, region, city, is_complete, visible_in_search, created_at)
+    select id, 'PL-22', 'Gdynia', true, true, now() from inserted_users
     returning user_id
   `.execute(server.database);
   const userIds = rows.map((row) => row.userId);
-  await indexCandidates(server.database, userIds);
+  const candidates = await selectListedCandidates(server.database).where('userId', 'in', userIds).execute();
+  await server.database.insertInto('candidateListings').values(candidates.map(buildCandidateListing)).execute();
   return userIds;
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { dropDatabase } from '@fach/dev-server/local-databases';
 import { LOCAL_ENVIRONMENT_DEFAULTS } from '@fach/fakes/server/create-local-dependencies';
 import { onTestFinished } from 'vitest';
-import { createDatabase } from '../../src/database/database.ts';
+import { createConnectionPool, createDatabase } from '../../src/database/database.ts';
 import { createTestClient } from '../create-test-client.ts';
 import { startApiProcess } from '../start-api-process.ts';
 import { startExpoServer } from '../start-expo-server.ts';
@@ -27,7 +27,7 @@ export async function createDeployment({ databaseUrl, variables } = {}) {
     databaseUrl = await copyTemplateDatabase();
     onTestFinished(() => dropDatabase(databaseUrl));
   }
-  const database = createDatabase(databaseUrl, { timeoutSeconds: 60 });
+  const database = createDatabase(createConnectionPool(databaseUrl, { timeoutSeconds: 60 }));
   onTestFinished(() => database.destroy());
   const smtpServer = await startSmtpServer();
   const expoServer = await startExpoServer();

@@ -10,7 +10,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       skills text[] not null default '{}',
       region text,
       city text,
-      city_key text,
       locality_id integer references localities,
       availability text check (availability in ('available_now', 'available_from', 'not_available')),
       available_from date,

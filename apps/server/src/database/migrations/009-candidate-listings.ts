@@ -3,23 +3,17 @@ import { type Kysely, sql } from 'kysely';
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table candidate_listings (
-      user_id uuid not null references tradesperson_profiles on delete cascade,
-      term text collate "C" not null,
-      created_at timestamptz(3) not null,
-      region text not null,
-      city_key text not null,
-      locality_id integer,
-      language_codes text[] not null,
-      work_countries text[] not null,
-      qualification_codes text[] not null,
-      primary key (user_id, term)
+      id uuid primary key references tradesperson_profiles on delete cascade,
+      listed_at timestamptz(3) not null,
+      latitude double precision,
+      longitude double precision,
+      is_visible boolean not null,
+      search_vector tsvector not null
     )
-    -- An index-only scan reads the table for every page that changed since the last vacuum.
-    with (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
-
-    create index candidate_listings_search_index on candidate_listings (term, created_at, user_id)
-      include (region, locality_id, language_codes, work_countries, qualification_codes);
-    create index candidate_listings_city_index on candidate_listings (city_key, term, created_at, user_id);
-    create index candidate_listings_locality_index on candidate_listings (locality_id, term);
+    -- Free space keeps an edited row on its page, beside the other rows of its time window.
+    with (fillfactor = 90);
+    create index candidate_listings_time_index on candidate_listings (listed_at);
+    -- With fastupdate, every search would scan the list of pending entries.
+    create index candidate_listings_search_index on candidate_listings using gin (search_vector) with (fastupdate = off);
   `.execute(database);
 }

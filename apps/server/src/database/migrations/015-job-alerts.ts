@@ -9,7 +9,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null,
       filters jsonb not null,
       filters_hash text not null,
-      search_query tsquery,
+      search_query tsquery not null,
       locality_id integer references localities,
       radius_km double precision,
       min_hourly_pay integer,
@@ -20,12 +20,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index job_alerts_scope_index on job_alerts using gin (trades, regions) with (fastupdate = off) where active;
 
-    -- One offer inserts thousands of rows at once, and foreign key checks would triple the time that takes.
-    -- A row of a deleted alert identifies no user, and the task purge_job_alert_matches deletes it.
+    -- One offer matches thousands of alerts. An array records them many times faster than a row for each.
     create table job_alert_matches (
-      offer_id uuid not null,
-      job_alert_id uuid not null,
-      primary key (offer_id, job_alert_id)
+      offer_id uuid primary key references offers,
+      job_alert_ids uuid[] not null
     );
   `.execute(database);
 }

@@ -39,9 +39,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table push_batches (
       id bigint generated always as identity primary key,
-      deliveries jsonb not null,
+      deliveries json not null,
       attempt_count integer not null default 0
     );
+    -- A batch is written once, read once and deleted, so converting it to jsonb or compressing it only costs time.
+    alter table push_batches alter column deliveries set storage external;
 
     create table push_tickets (
       id bigint generated always as identity primary key,

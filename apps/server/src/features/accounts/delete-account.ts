@@ -1,5 +1,5 @@
 import { addDuration } from '@fach/domain/dates/durations';
-import { type NotNull, sql } from 'kysely';
+import type { NotNull } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { QueryContext } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
@@ -42,7 +42,6 @@ async function closeAndClearOffers(transaction: Database, now: Date, companyId: 
     await transaction
       .updateTable('offers')
       .set({ description: '', requirements: '', payText: null })
-      .set(sql`search_vector`, sql`default`)
       .where('id', '=', offer.id)
       .execute();
   }

@@ -48,6 +48,7 @@ it('has rows of every account table except the listed ones', async () => {
     'attached_cvs',
     'candidate_listings',
     'expiry_reminders',
+    'offer_listings',
     'rate_limit_counters',
     'sessions',
     'sign_in_challenges',

@@ -11,8 +11,8 @@ import { listAccountRecords } from './list-account-records.ts';
 
 const EXPORT_LIMIT: RateLimit = { name: 'exports_per_hour', maxCount: 10, window: { hours: 1 } };
 
-/** Storage keys and values derived for search, which mean nothing outside the server. */
-const INTERNAL_COLUMNS = new Set(['cityKey', 'contentHash', 'fileKey', 'logoKey', 'searchVector', 'thumbnailKey']);
+/** Storage keys and hashes, which mean nothing outside the server. */
+const INTERNAL_COLUMNS = new Set(['contentHash', 'fileKey', 'logoKey', 'thumbnailKey']);
 
 interface ExportContent {
   json: string;

@@ -1,15 +1,27 @@
 import type { OfferReference } from '@fach/domain/applications/application-schemas';
-import { type Expression, type RawBuilder, sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { QueryContext } from '../../dependencies.ts';
+import { type AliasableExpression, type Expression, sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import type { SqlContext } from '../../dependencies.ts';
 import { selectCompanySummary } from '../companies/company-queries.ts';
 
-export function selectOfferReference(context: QueryContext, offerId: Expression<string>): RawBuilder<OfferReference> {
-  const offer = context.database
+export function selectOfferReference(
+  context: SqlContext,
+  offerId: Expression<string>,
+): AliasableExpression<OfferReference> {
+  return context.database
     .selectFrom('offers')
-    .select(['id', 'title', 'trade', 'region', 'city', 'status'])
-    .select(sql<boolean>`removed_at is not null`.as('isRemoved'))
-    .select(selectCompanySummary(context, sql.ref('offers.companyId')).as('company'))
-    .where('id', '=', offerId);
-  return jsonObjectFrom(offer).$notNull();
+    .select((builder) =>
+      jsonBuildObject({
+        id: builder.ref('id'),
+        title: builder.ref('title'),
+        trade: builder.ref('trade'),
+        region: builder.ref('region'),
+        city: builder.ref('city'),
+        status: builder.ref('status'),
+        isRemoved: sql<boolean>`removed_at is not null`,
+        company: selectCompanySummary(context, sql.ref('offers.companyId')),
+      }).as('reference'),
+    )
+    .where('id', '=', offerId)
+    .$asScalar();
 }

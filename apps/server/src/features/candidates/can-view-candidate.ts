@@ -1,9 +1,8 @@
-import { subtractDuration } from '@fach/domain/dates/durations';
 import { type RawBuilder, sql } from 'kysely';
 import { isSuspended } from '../accounts/is-suspended.ts';
 import { isBlocked } from '../blocks/is-blocked.ts';
 
-const APPLICATION_ACCESS_DURATION = { days: 180 };
+const APPLICATION_ACCESS_DURATION = sql`interval '180 days'`;
 
 export function isVerifiedCompany(companyId: string): RawBuilder<boolean> {
   return sql`exists (select from company_profiles where user_id = ${companyId} and verified_at is not null)`;
@@ -25,7 +24,7 @@ export function hasApplicationAccess(companyId: string, now: Date): RawBuilder<b
     where tradesperson_id = tradesperson_profiles.user_id
       and company_id = ${companyId}
       and status <> 'withdrawn'
-      and updated_at > ${subtractDuration(now, APPLICATION_ACCESS_DURATION)}
+      and updated_at > ${now}::timestamptz - ${APPLICATION_ACCESS_DURATION}
   )`;
 }
 

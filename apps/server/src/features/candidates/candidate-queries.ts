@@ -1,9 +1,9 @@
 import type { CandidateSummary } from '@fach/domain/candidates/candidate-schemas';
 import { getToday } from '@fach/domain/dates/dates';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
-import type { QueryContext } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { selectExperienceYears } from '../entries/entry-queries.ts';
 import { selectCurrentAvailability, selectFutureAvailableFrom } from '../profiles/current-availability.ts';
@@ -15,27 +15,37 @@ function isSavedBy(companyId: string): RawBuilder<boolean> {
   )`;
 }
 
+export interface CandidateViewer {
+  companyId: string;
+  now: Date;
+  today: string;
+}
+
+export function createCandidateViewer(companyId: string, now: Date): CandidateViewer {
+  return { companyId, now, today: getToday(now) };
+}
+
 /** Selects the candidates whom `companyId` may see. */
 export function selectCandidateSummaries(
-  { database, clock }: QueryContext,
-  companyId: string,
-): SelectQueryBuilder<Tables, 'tradespersonProfiles', CandidateSummary> {
-  const now = clock.getNow();
-  const today = getToday(now);
+  database: Database,
+  { companyId, now, today }: CandidateViewer,
+): SelectQueryBuilder<Tables, 'tradespersonProfiles', { summary: CandidateSummary }> {
   return database
     .selectFrom('tradespersonProfiles')
-    .select([
-      'tradespersonProfiles.userId as id',
-      'tradespersonProfiles.displayName',
-      'tradespersonProfiles.headline',
-      'tradespersonProfiles.trades',
-      'tradespersonProfiles.region',
-      'tradespersonProfiles.city',
-      selectCurrentAvailability(today).as('availability'),
-      selectFutureAvailableFrom(today).as('availableFrom'),
-      selectExperienceYears(today).as('experienceYears'),
-      isSavedBy(companyId).as('isSaved'),
-    ])
+    .select((builder) =>
+      jsonBuildObject({
+        id: builder.ref('tradespersonProfiles.userId'),
+        displayName: builder.ref('displayName'),
+        headline: builder.ref('headline'),
+        trades: builder.ref('trades'),
+        region: builder.ref('region'),
+        city: builder.ref('city'),
+        availability: selectCurrentAvailability(today),
+        availableFrom: selectFutureAvailableFrom(today),
+        experienceYears: selectExperienceYears(today),
+        isSaved: isSavedBy(companyId),
+      }).as('summary'),
+    )
     .where(canViewCandidate(companyId, now));
 }
 

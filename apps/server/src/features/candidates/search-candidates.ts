@@ -1,63 +1,72 @@
-import type { CandidateFilters, CandidateSearchQuery } from '@fach/domain/candidates/candidate-filters';
+import type { CandidateSearchQuery } from '@fach/domain/candidates/candidate-filters';
 import type { CandidateListItem } from '@fach/domain/candidates/candidate-schemas';
-import { getToday } from '@fach/domain/dates/dates';
 import type { Page } from '@fach/domain/pagination/page-schemas';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import type { Tables } from '../../database/tables.ts';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { prepareQuery } from '../../database/prepare-query.ts';
 import type { QueryContext } from '../../dependencies.ts';
-import { fetchPage } from '../../http/pagination.ts';
+import { selectPage, toPage } from '../../http/pagination.ts';
+import { buildListingSearch, type ListingSearch } from '../listings/listing-search.ts';
+import { selectMatchingIds } from '../listings/select-matching-ids.ts';
 import { selectDistanceKm } from '../localities/locality-distance.ts';
-import { requireLocality } from '../localities/locality-queries.ts';
 import { selectCurrentAvailability } from '../profiles/current-availability.ts';
-import { matchesQualificationFilter, selectQualificationStatus } from '../qualifications/qualification-filter.ts';
+import {
+  holdsValidQualification,
+  listAcceptedCodes,
+  listCoveringCodes,
+} from '../qualifications/qualification-filter.ts';
 import { isVisibleInSearch } from './can-view-candidate.ts';
-import { selectCandidateSummaries } from './candidate-queries.ts';
-import { hasSparseCircle, selectMatchingListings } from './select-matching-listings.ts';
+import { listCandidateConditions } from './candidate-lexemes.ts';
+import { type CandidateViewer, createCandidateViewer, selectCandidateSummaries } from './candidate-queries.ts';
+
+type SearchParameters = ListingSearch &
+  CandidateViewer &
+  Pick<CandidateSearchQuery, 'availability' | 'localityId'> & { acceptedCodes?: string[]; coveringCodes?: string[] };
 
 /** Selects the candidate of `listing`, under the conditions that depend on the company or on the date. */
-function selectListedCandidate(
-  context: QueryContext,
-  companyId: string,
-  { availability, localityId, qualification }: CandidateFilters,
-): SelectQueryBuilder<Tables, 'tradespersonProfiles', CandidateListItem> {
-  const today = getToday(context.clock.getNow());
-  const distanceKm =
-    localityId === undefined
-      ? sql<number | null>`null`
-      : selectDistanceKm(sql.ref('tradespersonProfiles.localityId'), localityId);
-  const qualificationStatus: RawBuilder<CandidateListItem['qualificationStatus']> = qualification
-    ? selectQualificationStatus(qualification, today)
-    : sql.lit(null);
-
-  let query = selectCandidateSummaries(context, companyId)
-    .select([distanceKm.as('distanceKm'), qualificationStatus.as('qualificationStatus')])
-    .where('tradespersonProfiles.userId', '=', sql.ref<string>('listing.userId'))
+function selectLiveCandidate(database: Database, search: SearchParameters): Expression<unknown> {
+  const { companyId, today, availability, acceptedCodes } = search;
+  let query = selectCandidateSummaries(database, search)
+    .where('tradespersonProfiles.userId', '=', sql.ref<string>('listing.id'))
     // An application gives access to a profile, and does not add it to the company's search results.
     .where(isVisibleInSearch(companyId));
   if (availability) query = query.where(selectCurrentAvailability(today), '=', availability);
-  if (qualification) query = query.where(matchesQualificationFilter(qualification, today));
-  // The limit keeps the planner from reordering the join, so the plan always starts from the listings.
-  return query.limit(sql.lit(1));
+  if (acceptedCodes) query = query.where(holdsValidQualification(acceptedCodes, today));
+  return query.clearSelect();
 }
+
+const fetchMatchingCandidates = prepareQuery(({ database }, search: SearchParameters) => {
+  const { localityId, coveringCodes, today } = search;
+  const candidateIds = selectMatchingIds('candidateListings', search, {
+    listingCondition: sql`is_visible`,
+    liveRow: selectLiveCandidate(database, search),
+  });
+  const distanceKm: RawBuilder<number | null> =
+    localityId === undefined ? sql.lit(null) : selectDistanceKm(sql.ref('tradespersonProfiles.localityId'), localityId);
+  const qualificationStatus: RawBuilder<CandidateListItem['qualificationStatus']> = coveringCodes
+    ? sql`case when ${holdsValidQualification(coveringCodes, today)} then 'met' else 'comparable' end`
+    : sql.lit(null);
+
+  const candidates = selectCandidateSummaries(database, search)
+    .select(['createdAt', distanceKm.as('distanceKm'), qualificationStatus.as('qualificationStatus')])
+    .where(sql<boolean>`user_id = any(${candidateIds})`);
+  return selectPage(candidates, ['createdAt', 'userId']);
+});
 
 export async function searchCandidates(
   context: QueryContext,
   companyId: string,
-  { cursor, ...filters }: CandidateSearchQuery,
+  query: CandidateSearchQuery,
 ): Promise<Page<CandidateListItem>> {
-  if (filters.localityId !== undefined) {
-    await requireLocality(context.database, filters.localityId);
-  }
-  const isCircleSparse = await hasSparseCircle(context.database, filters);
-  const query = context.database
-    .selectFrom(selectMatchingListings(context.database, filters, isCircleSparse).as('listing'))
-    .crossJoinLateral(selectListedCandidate(context, companyId, filters).as('candidate'))
-    .selectAll('candidate')
-    .select('listing.createdAt');
-
-  return fetchPage(query, {
-    cursor,
-    sortColumns: ['listing.createdAt', 'listing.userId'],
-    getSortKey: (candidate) => [candidate.createdAt, candidate.id],
+  const { availability, localityId, qualification } = query;
+  const rows = await fetchMatchingCandidates(context, {
+    ...(await buildListingSearch(context.database, 'candidateListings', query, listCandidateConditions(query))),
+    ...createCandidateViewer(companyId, context.clock.getNow()),
+    availability,
+    localityId,
+    acceptedCodes: qualification ? listAcceptedCodes(qualification) : undefined,
+    coveringCodes: qualification ? listCoveringCodes(qualification) : undefined,
   });
+  const candidates = rows.map(({ summary, ...columns }) => ({ ...summary, ...columns }));
+  return toPage(candidates, (candidate) => [candidate.createdAt, candidate.id]);
 }

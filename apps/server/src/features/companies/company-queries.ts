@@ -1,7 +1,7 @@
 import type { Company, CompanyProfile, CompanySummary } from '@fach/domain/companies/company-schemas';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Tables } from '../../database/tables.ts';
-import type { QueryContext } from '../../dependencies.ts';
+import type { QueryContext, SqlContext } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { isSuspended } from '../accounts/is-suspended.ts';
 import type { Viewer } from '../accounts/viewer.ts';
@@ -10,12 +10,12 @@ import { isBlocked } from '../blocks/is-blocked.ts';
 
 const IS_VERIFIED = sql<boolean>`company_profiles.verified_at is not null`;
 
-function selectLogoUrl({ config }: QueryContext): RawBuilder<string | null> {
+function selectLogoUrl({ config }: SqlContext): RawBuilder<string | null> {
   return sql`${config.PUBLIC_URL} || '/logos/' || company_profiles.logo_key`;
 }
 
 /** A deleted company has no profile row, and its summary has no name. */
-export function selectCompanySummary(context: QueryContext, companyId: Expression<string>): RawBuilder<CompanySummary> {
+export function selectCompanySummary(context: SqlContext, companyId: Expression<string>): RawBuilder<CompanySummary> {
   return sql`(
     select json_build_object(
       'id', company.id,

@@ -3,9 +3,10 @@ import { type OfferFilters, removeEmptyFilters } from '@fach/domain/offer-search
 import { getRegionCountry, REGIONS } from '@fach/domain/regions/regions';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { joinConditions } from '../listings/lexemes.ts';
 import { isWithinRadius } from '../localities/locality-distance.ts';
 import { requireLocality } from '../localities/locality-queries.ts';
-import { buildSearchQuery } from '../offer-search/search-vectors.ts';
+import { listOfferConditions } from '../offer-search/offer-lexemes.ts';
 import type { JobAlertFilterColumns } from './job-alert-tables.ts';
 
 export const WILDCARD = '*';
@@ -32,7 +33,7 @@ export async function buildFilterColumns(database: Database, filters: OfferFilte
   if (localityId !== null) {
     await requireLocality(database, localityId, 'filters.localityId');
   }
-  const criteria = { searchQuery: buildSearchQuery(filters), localityId, radiusKm, minHourlyPay };
+  const criteria = { searchQuery: joinConditions(listOfferConditions(filters)), localityId, radiusKm, minHourlyPay };
   return {
     ...criteria,
     filters: removeEmptyFilters(filters),

@@ -1,22 +1,24 @@
 import type { JobAlert } from '@fach/domain/job-alerts/job-alert-schemas';
-import type { SelectQueryBuilder } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 
 function selectOwnJobAlerts(database: Database, userId: string): SelectQueryBuilder<Tables, 'jobAlerts', JobAlert> {
+  const locality = database
+    .selectFrom('localities')
+    .select((builder) =>
+      jsonBuildObject({
+        id: builder.ref('id'),
+        name: builder.ref('name'),
+        region: builder.ref('region'),
+      }).as('locality'),
+    )
+    .where('id', '=', sql.ref<number>('jobAlerts.localityId'));
   return database
     .selectFrom('jobAlerts')
-    .select(['id', 'filters', 'active', 'createdAt'])
-    .select((builder) =>
-      jsonObjectFrom(
-        builder
-          .selectFrom('localities')
-          .select(['localities.id', 'name', 'region'])
-          .whereRef('localities.id', '=', 'jobAlerts.localityId'),
-      ).as('locality'),
-    )
+    .select(['id', 'filters', 'active', 'createdAt', locality.as('locality')])
     .where('userId', '=', userId);
 }
 

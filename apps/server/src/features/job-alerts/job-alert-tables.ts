@@ -6,8 +6,8 @@ export interface JobAlertFilterColumns {
   filters: OfferFilters;
   /** Equal for filters that differ only in spelling or order. */
   filtersHash: string;
-  /** `buildSearchQuery(filters)`. */
-  searchQuery: string | null;
+  /** The `tsquery` of `listOfferConditions(filters)`. */
+  searchQuery: string;
   localityId: number | null;
   radiusKm: number | null;
   minHourlyPay: number | null;
@@ -23,9 +23,9 @@ export interface JobAlertTables {
     active: boolean;
     createdAt: Timestamp;
   };
-  /** The alerts that an offer has notified. */
   jobAlertMatches: {
     offerId: string;
-    jobAlertId: string;
+    /** The alerts that the offer has notified. The id of a deleted alert stays, and identifies no user. */
+    jobAlertIds: string[];
   };
 }

@@ -4,7 +4,6 @@ import type { Database } from '../../database/database.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
 import { defineTask, type Task } from '../../jobs/task.ts';
 import { notifyMatchingAlerts } from './notify-matching-alerts.ts';
-import { PURGE_JOB_ALERT_MATCHES_TASK } from './purge-job-alert-matches.ts';
 
 const MATCH_JOB_ALERTS_TASK = defineTask({
   name: 'match_job_alerts',
@@ -19,4 +18,4 @@ export function enqueueAlertMatching(transaction: Database, offerId: string): Pr
   return enqueueJob(transaction, MATCH_JOB_ALERTS_TASK, { offerId });
 }
 
-export const JOB_ALERT_TASKS: Task[] = [MATCH_JOB_ALERTS_TASK, PURGE_JOB_ALERT_MATCHES_TASK];
+export const JOB_ALERT_TASKS: Task[] = [MATCH_JOB_ALERTS_TASK];

@@ -14,14 +14,15 @@ interface AlertMatch {
   userId: string;
 }
 
-/** Records and returns the alerts that match the offer, if it is open, and that have not matched it before. */
-async function recordNewMatches(transaction: Database, offerId: string): Promise<AlertMatch[]> {
+/** Lists the alerts that match the offer, if it is open, and that have not matched it before. */
+async function listNewMatches(transaction: Database, offerId: string): Promise<AlertMatch[]> {
   const offer = await transaction
     .selectFrom('offers')
+    .innerJoin('offerListings', 'offerListings.id', 'offers.id')
     .leftJoin('localities', 'localities.id', 'offers.localityId')
-    .select(['companyId', 'trade', 'offers.region', 'maxHourlyPay', sql<string>`search_vector`.as('searchVector')])
+    .select(['companyId', 'trade', 'offers.region', 'maxHourlyPay', 'searchVector'])
     // The listed locality nearest to a village can be in another region than the village.
-    .select(['localities.region as localityRegion', 'latitude', 'longitude'])
+    .select(['localities.region as localityRegion', 'localities.latitude', 'localities.longitude'])
     .where('offers.id', '=', offerId)
     .where('status', '=', 'open')
     .where(canViewOffer(undefined))
@@ -34,34 +35,44 @@ async function recordNewMatches(transaction: Database, offerId: string): Promise
   const { rows } = await sql<AlertMatch>`
     with destination as (
       select ${offer.latitude}::double precision as latitude, ${offer.longitude}::double precision as longitude
-    ), matching_alerts as (
-      select job_alerts.id as job_alert_id
-      from job_alerts left join localities as origin on origin.id = job_alerts.locality_id, destination
-      where active
-        and trades && array[${offer.trade}, ${WILDCARD}]
-        and regions && array[${offer.region}, ${offer.localityRegion}, ${WILDCARD}]
-        and (search_query is null or ${offer.searchVector}::tsvector @@ search_query)
-        and (min_hourly_pay is null or ${offer.maxHourlyPay} >= min_hourly_pay)
-        and (radius_km is null or ${DISTANCE_KM} <= radius_km)
-        and not ${isBlocked(offer.companyId, userId)}
-        and not ${isSuspended(userId)}
-    ), new_matches as (
-      insert into job_alert_matches (offer_id, job_alert_id)
-      select ${offerId}, job_alert_id from matching_alerts
-      on conflict do nothing
-      returning job_alert_id
     )
-    select job_alert_id, (select user_id from job_alerts where id = job_alert_id) as user_id from new_matches
+    select job_alerts.id as job_alert_id, user_id
+    from job_alerts left join localities as origin on origin.id = job_alerts.locality_id, destination
+    where active
+      and trades && array[${offer.trade}, ${WILDCARD}]
+      and regions && array[${offer.region}, ${offer.localityRegion}, ${WILDCARD}]
+      and ${offer.searchVector}::tsvector @@ search_query
+      and (min_hourly_pay is null or ${offer.maxHourlyPay} >= min_hourly_pay)
+      and (radius_km is null or ${DISTANCE_KM} <= radius_km)
+      and not ${isBlocked(offer.companyId, userId)}
+      and not ${isSuspended(userId)}
+      and job_alerts.id not in (select unnest(job_alert_ids) from job_alert_matches where offer_id = ${offerId})
   `.execute(transaction);
   return rows;
+}
+
+async function recordMatches(transaction: Database, offerId: string, matches: AlertMatch[]): Promise<void> {
+  await transaction
+    .insertInto('jobAlertMatches')
+    .values({ offerId, jobAlertIds: matches.map((match) => match.jobAlertId) })
+    .onConflict((conflict) =>
+      conflict
+        .column('offerId')
+        .doUpdateSet({ jobAlertIds: sql`job_alert_matches.job_alert_ids || excluded.job_alert_ids` }),
+    )
+    .execute();
 }
 
 /** The matches and their notifications are committed together, so a repeated job notifies nobody twice. */
 export async function notifyMatchingAlerts({ database, clock }: Dependencies, offerId: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    // Two jobs for one offer could otherwise insert the same matches in different orders, and deadlock.
+    // Two jobs for one offer could otherwise both find the same matches new.
     await acquireLock(transaction, `job_alert_matches:${offerId}`);
-    const matches = await recordNewMatches(transaction, offerId);
+    const matches = await listNewMatches(transaction, offerId);
+    if (matches.length === 0) {
+      return;
+    }
+    await recordMatches(transaction, offerId, matches);
     await createNotifications(
       transaction,
       clock.getNow(),

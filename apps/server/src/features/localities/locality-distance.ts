@@ -4,14 +4,14 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 
 const EARTH_RADIUS_KM = sql.lit(6371);
 /** Less than the length of one degree anywhere south of 56° N, so a bounding box contains its whole circle. */
-const MIN_KM_PER_DEGREE = { latitude: 111, longitude: 62 };
+export const MIN_KM_PER_DEGREE = { latitude: 111, longitude: 62 };
 
 type LocalityId = Expression<number | null> | number | null;
 
 type SqlCoordinates = Record<keyof Coordinates, Expression<number> | number>;
 
 /** The haversine formula. */
-function calculateDistanceKm(origin: SqlCoordinates, destination: SqlCoordinates): RawBuilder<number> {
+export function calculateDistanceKm(origin: SqlCoordinates, destination: SqlCoordinates): RawBuilder<number> {
   return sql`(2 * ${EARTH_RADIUS_KM} * asin(sqrt(
     sin(radians(${destination.latitude} - ${origin.latitude}) / 2) ^ 2
     + cos(radians(${origin.latitude})) * cos(radians(${destination.latitude}))
@@ -55,17 +55,4 @@ export function isWithinRadius(
   circle: Required<RadiusFilter>,
 ): RawBuilder<boolean> {
   return sql`${localityId} = any(array(${selectLocalitiesWithinRadius(circle)}))`;
-}
-
-/** `position` is a `point(longitude, latitude)`. A GiST index on it can serve the condition. */
-export function isPositionWithinRadius(
-  position: Expression<unknown>,
-  origin: Coordinates,
-  radiusKm: number,
-): RawBuilder<boolean> {
-  const center = sql`point(${origin.longitude}, ${origin.latitude})`;
-  const delta = sql`point(${radiusKm / MIN_KM_PER_DEGREE.longitude}, ${radiusKm / MIN_KM_PER_DEGREE.latitude})`;
-  const distanceKm = calculateDistanceKm(origin, { longitude: sql`${position}[0]`, latitude: sql`${position}[1]` });
-  // The subquery computes the bounding box once per statement.
-  return sql`(${position} <@ (select box(${center} - ${delta}, ${center} + ${delta})) and ${distanceKm} <= ${radiusKm})`;
 }

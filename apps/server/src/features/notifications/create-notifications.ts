@@ -31,12 +31,12 @@ export async function createNotifications(
       returning id, user_id
     ), deliveries as (
       select
-        jsonb_build_object('notificationId', inserted.id, 'pushTokenId', push_tokens.id::text) as delivery,
+        json_build_object('notificationId', inserted.id, 'pushTokenId', push_tokens.id::text) as delivery,
         (row_number() over () - 1) / ${sql.lit(MAX_PUSH_BATCH_SIZE)} as batch_index
       from inserted join push_tokens using (user_id)
     )
     insert into push_batches (deliveries)
-    select jsonb_agg(delivery) from deliveries group by batch_index
+    select json_agg(delivery) from deliveries group by batch_index
     returning id
   `.execute(transaction);
 

@@ -1,40 +1,63 @@
 import { idSchema } from '@fach/domain/ids/id-schemas';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import type { OfferStatus } from '@fach/domain/offers/offer-schemas';
+import { getMaxHourlyPay } from '@fach/domain/offers/pay';
+import type { SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
 import { defineTask } from '../../jobs/task.ts';
-import { buildSearchVector, type IndexedOffer } from './search-vectors.ts';
+import { buildListing } from '../listings/build-listing.ts';
+import type { Listing } from '../listings/listing-tables.ts';
+import { listOfferLexemes, type SearchableOffer } from './offer-lexemes.ts';
 
 const BATCH_SIZE = 100;
 
-function selectOffersForUpdate(
-  transaction: Database,
-): SelectQueryBuilder<Tables, 'offers' | 'companyProfiles', IndexedOffer & { id: string }> {
+interface IndexedOffer extends SearchableOffer, Pick<Listing, 'id' | 'latitude' | 'longitude'> {
+  status: OfferStatus;
+  publishedAt: string;
+}
+
+export function buildOfferListing(offer: IndexedOffer): Tables['offerListings'] {
+  const { id, publishedAt: listedAt, latitude, longitude } = offer;
+  const maxHourlyPay = getMaxHourlyPay(offer.pay, offer.workConditions.weeklyHours);
+  const lexemes = listOfferLexemes(offer, maxHourlyPay);
+  return { ...buildListing('offerListings', { id, listedAt, latitude, longitude }, lexemes), maxHourlyPay };
+}
+
+function selectOffersForUpdate(transaction: Database): SelectQueryBuilder<Tables, 'offers', IndexedOffer> {
   return transaction
     .selectFrom('offers')
     .innerJoin('companyProfiles', 'companyProfiles.userId', 'offers.companyId')
+    .leftJoin('localities', 'localities.id', 'offers.localityId')
     .selectAll('offers')
-    .select('companyProfiles.name as companyName')
+    .select(['companyProfiles.name as companyName', 'latitude', 'longitude'])
     .forNoKeyUpdate('offers');
 }
 
-async function updateSearchColumns(transaction: Database, offers: (IndexedOffer & { id: string })[]): Promise<void> {
-  for (const offer of offers) {
-    await sql`
-      update offers set
-        search_vector = ${buildSearchVector(offer)},
-        locality_position = (select point(longitude, latitude) from localities where id = offers.locality_id)
-      where id = ${offer.id}
-    `.execute(transaction);
+async function saveOfferListings(transaction: Database, offers: IndexedOffer[]): Promise<void> {
+  const listings = offers.filter((offer) => offer.status === 'open').map(buildOfferListing);
+  if (listings.length === 0) {
+    return;
   }
+  await transaction
+    .insertInto('offerListings')
+    .values(listings)
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((builder) => ({
+        latitude: builder.ref('excluded.latitude'),
+        longitude: builder.ref('excluded.longitude'),
+        maxHourlyPay: builder.ref('excluded.maxHourlyPay'),
+        searchVector: builder.ref('excluded.searchVector'),
+      })),
+    )
+    .execute();
 }
 
-/** Call it in the transaction that inserts or edits the offer. */
+/** Call it in the transaction that publishes, edits or reopens the offer. */
 export async function indexOffer(transaction: Database, offerId: string): Promise<void> {
   const offers = await selectOffersForUpdate(transaction).where('offers.id', '=', offerId).execute();
-  await updateSearchColumns(transaction, offers);
+  await saveOfferListings(transaction, offers);
 }
 
 /** Call it in the transaction that renames the company. It indexes one batch, and leaves any others to the worker. */
@@ -43,12 +66,13 @@ export async function indexCompanyOffers(
   companyId: string,
   afterOfferId?: string,
 ): Promise<void> {
+  // Closed offers are locked too, so that one being reopened is not listed under the old name.
   let query = selectOffersForUpdate(transaction).where('offers.companyId', '=', companyId);
   if (afterOfferId) {
     query = query.where('offers.id', '>', afterOfferId);
   }
   const offers = await query.orderBy('offers.id').limit(BATCH_SIZE).execute();
-  await updateSearchColumns(transaction, offers);
+  await saveOfferListings(transaction, offers);
 
   const lastOfferOfFullBatch = offers[BATCH_SIZE - 1];
   if (lastOfferOfFullBatch) {

@@ -65,6 +65,22 @@ it('finds an edited offer by its new text only', async () => {
   expect(await searchOfferIds('bridges')).toEqual([]);
 });
 
+it('omits a closed offer', async () => {
+  await createOffer(server, { description: 'Bridges', status: 'closed' });
+
+  expect(await searchOfferIds('bridges')).toEqual([]);
+});
+
+it('finds a reopened offer by the text that it got while it was closed', async () => {
+  const company = await createCompany(server);
+  const offer = await createOffer(server, { company, description: 'Bridges', status: 'closed' });
+  await company.client.put(`/offers/${offer.id}`, { ...OFFER_INPUT, description: 'Tunnels' });
+
+  await company.client.post(`/offers/${offer.id}/reopen`);
+
+  expect(await searchOfferIds('tunnels')).toEqual([offer.id]);
+});
+
 it('finds an offer of a renamed company by the new name only', async () => {
   const company = await createCompany(server, { name: 'Odra' });
   const offer = await createOffer(server, { company });
@@ -89,6 +105,16 @@ it('indexes a description that is one word of the maximum length', async () => {
   const offer = await createOffer(server, { description: 'ж'.repeat(5000) });
 
   expect(await searchOfferIds('ж'.repeat(120))).toEqual([offer.id]);
+});
+
+it('indexes a description whose prefixes would exceed the size limit of a tsvector', async () => {
+  // Each character normalizes to five or six letters of three bytes.
+  const word = fc.string({ unit: fc.constantFrom(...'㌖㌕㌗㌙㌠㌫㌮㌲㍇㍊'), minLength: 7, maxLength: 7 });
+  const words = await fc.sample(fc.noBias(word), { seed: 1, numRuns: 625 });
+
+  const offer = await createOffer(server, { description: words.join(' ') });
+
+  expect(await searchOfferIds(words[0])).toEqual([offer.id]);
 });
 
 it('finds an offer by its own description, whatever characters that contains', async () => {

@@ -1,7 +1,7 @@
 import { MAX_RADIUS_KM } from '@fach/domain/localities/radius-filter';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { copyOffer } from '../../../test/factories/copy-offer.ts';
+import { copyAndIndexOffer } from '../../../test/factories/copy-offer.ts';
 import { createOffer } from '../../../test/factories/offer-factories.ts';
 import { listAllOffers } from '../../../test/list-offers.ts';
 import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
@@ -62,15 +62,10 @@ it('returns the offers and distances of a brute-force calculation', async () => 
   const localities = await readLocalities();
   const offerLocalities = localities.filter((_locality, index) => index % 40 === 0);
   const closedOffer = await createOffer(server, { status: 'closed' });
-  const offers = await copyOffer(
+  const offers = await copyAndIndexOffer(
     server,
     closedOffer,
-    offerLocalities.map(({ id, latitude, longitude }) => ({
-      localityId: id,
-      localityPosition: `(${longitude},${latitude})`,
-      status: 'open',
-      closedAt: null,
-    })),
+    offerLocalities.map(({ id }) => ({ localityId: id, status: 'open', closedAt: null })),
   );
   const locality = fc.nat(localities.length - 1).map((index) => localities[index]);
 

@@ -1,12 +1,12 @@
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createCompany } from '../../../test/factories/company-factories.ts';
-import { copyOffer } from '../../../test/factories/copy-offer.ts';
+import { copyAndIndexOffer } from '../../../test/factories/copy-offer.ts';
 import { createOffer, createOffers } from '../../../test/factories/offer-factories.ts';
 import { createTradesperson } from '../../../test/factories/profile-factories.ts';
 import { listAllOffers, listOfferIds } from '../../../test/list-offers.ts';
 import { LOCALITY_IDS } from '../../../test/locality-ids.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { MAX_CIRCLE_OFFER_COUNT, MAX_SCANNED_OFFER_COUNT } from './match-queries.ts';
 
 const server = await setUpTestServer();
 
@@ -34,10 +34,10 @@ describe('order and pages', () => {
     expect(remainingOffers).toMatchObject([{ id: oldestOffer.id }]);
   });
 
-  it('pages through offers that share one publishedAt', async () => {
-    await copyOffer(server, await createOffer(server), Array(24).fill({}));
+  it.each([{}, { type: 'job' }])('pages through offers that share one publishedAt, with %j', async (filters) => {
+    await copyAndIndexOffer(server, await createOffer(server), Array(24).fill({}));
 
-    expect(new Set(await searchOfferIds()).size).toBe(25);
+    expect(new Set(await searchOfferIds(filters)).size).toBe(25);
   });
 });
 
@@ -125,40 +125,34 @@ describe('minHourlyPay', () => {
   });
 });
 
-describe('offers older than the newest MAX_SCANNED_OFFER_COUNT', () => {
-  async function createNewerOffers() {
-    await copyOffer(server, await createOffer(server), Array(MAX_SCANNED_OFFER_COUNT).fill({}));
-  }
+describe('time windows', () => {
+  const TITANIUM_OFFER = { description: 'Titanium pipes', region: 'DE-BB', city: 'Schwedt' };
 
-  it('lists them after the newer matches, across pages', async () => {
-    const offerFields = { description: 'Titanium pipes', region: 'DE-BB', city: 'Schwedt' };
-    const olderOffers = await createOffers(server, 21, offerFields);
-    await createNewerOffers();
-    const newestOffer = await createOffer(server, offerFields);
-
-    const offerIds = await searchOfferIds({ searchText: 'titan', localityId: LOCALITY_IDS.szczecin, radiusKm: 50 });
-
-    expect(offerIds).toEqual([...olderOffers, newestOffer].map((offer) => offer.id).reverse());
-  });
-
-  it('finds one in a circle of more than MAX_CIRCLE_OFFER_COUNT offers', async () => {
-    const location = { region: 'DE-BB', city: 'Schwedt' };
-    const offer = await createOffer(server, { ...location, description: 'Titanium pipes' });
-    const otherOffer = await createOffer(server, location);
-    await copyOffer(server, otherOffer, Array(MAX_CIRCLE_OFFER_COUNT).fill({ searchVector: '' }));
+  it.each([1, 10, 100, 1000])('pages in order through the matches of %i hours', async (hourCount) => {
+    const closedOffer = await createOffer(server, { ...TITANIUM_OFFER, status: 'closed' });
+    const ageArbitrary = fc.noBias(fc.nat(hourCount * 3_600_000));
+    const agesMs = [...new Set(await fc.sample(ageArbitrary, { seed: 1, numRuns: 90 }))].sort(
+      (first, second) => first - second,
+    );
+    const offers = await copyAndIndexOffer(
+      server,
+      closedOffer,
+      agesMs.map((ageMs) => ({ status: 'open', closedAt: null, publishedAt: new Date(Date.UTC(2027, 0) - ageMs) })),
+    );
 
     const offerIds = await searchOfferIds({ searchText: 'titan', localityId: LOCALITY_IDS.szczecin, radiusKm: 50 });
 
-    expect(offerIds).toEqual([offer.id]);
+    expect(offerIds).toEqual(offers.map((offer) => offer.id));
   });
 
-  it('hides those of a blocked company', async () => {
+  it('finds an old match when more than a page of newer ones belong to a blocked company', async () => {
+    const oldOffer = await createOffer(server, TITANIUM_OFFER);
+    server.clock.advanceTime({ days: 30 });
     const company = await createCompany(server);
-    await createOffer(server, { company, description: 'Titanium pipes' });
-    await createNewerOffers();
+    await createOffers(server, 21, { ...TITANIUM_OFFER, company });
     const { client } = await createTradesperson(server);
     await client.put(`/blocks/${company.id}`);
 
-    expect(await listOfferIds(client, { searchText: 'titan' })).toEqual([]);
+    expect(await listOfferIds(client, { searchText: 'titan' })).toEqual([oldOffer.id]);
   });
 });

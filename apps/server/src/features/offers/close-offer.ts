@@ -29,6 +29,7 @@ export async function closeOfferInTransaction(
       .set({ status: 'closed', closedAt: now, updatedAt: now })
       .where('id', '=', offerId)
       .execute();
+    await transaction.deleteFrom('offerListings').where('id', '=', offerId).execute();
   }
   return status === 'open' || rejectWaiting
     ? handleClosedOffer(transaction, now, { offerId, companyId, rejectWaiting })

@@ -1,8 +1,8 @@
 import type { OfferInput } from '@fach/domain/offers/offer-schemas';
 import type { Dependencies } from '../../dependencies.ts';
+import { resolveLocality } from '../localities/resolve-locality.ts';
 import { indexOffer } from '../offer-search/index-offers.ts';
 import { lockOwnOffer } from './offer-queries.ts';
-import { toOfferColumns } from './to-offer-columns.ts';
 
 export async function editOffer(
   { database, clock }: Dependencies,
@@ -12,10 +12,10 @@ export async function editOffer(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await lockOwnOffer(transaction, companyId, offerId);
-    const columns = await toOfferColumns(transaction, input);
+    const localityId = await resolveLocality(transaction, input);
     await transaction
       .updateTable('offers')
-      .set({ ...columns, updatedAt: clock.getNow() })
+      .set({ ...input, localityId, updatedAt: clock.getNow() })
       .where('id', '=', offerId)
       .execute();
     await indexOffer(transaction, offerId);

@@ -1,10 +1,10 @@
 import type { Offer, OfferSummary, OwnOfferQuery, OwnOfferSummary } from '@fach/domain/offers/offer-schemas';
 import type { Page } from '@fach/domain/pagination/page-schemas';
 import { type Expression, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
-import type { QueryContext } from '../../dependencies.ts';
+import type { QueryContext, SqlContext } from '../../dependencies.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import { selectCompanySummary } from '../companies/company-queries.ts';
@@ -24,7 +24,7 @@ export type OfferSummaryRow = Omit<OfferSummary, 'requirementMatch'> & OfferRequ
  * `addRequirementMatches` completes the rows.
  */
 export function selectOfferSummaries(
-  context: QueryContext,
+  context: SqlContext,
   viewerId: string | undefined,
   distanceKm: Expression<number | null> = sql.lit(null),
 ): SelectQueryBuilder<Tables, 'offers', OfferSummaryRow> {
@@ -54,14 +54,14 @@ export function selectOfferSummaries(
 export async function getOffer(context: QueryContext, viewer: OfferViewer | null, offerId: string): Promise<Offer> {
   const viewerApplication = context.database
     .selectFrom('applications')
-    .select(['applications.id', 'applications.status'])
+    .select((builder) => jsonBuildObject({ id: builder.ref('id'), status: builder.ref('status') }).as('application'))
     .where('offerId', '=', offerId)
     .where('tradespersonId', '=', viewer?.id ?? null);
 
   const offer = await selectOfferSummaries(context, viewer?.id)
     .select(['description', 'requirements', 'startDate', 'localityId', 'workConditions'])
     .select(['createdAt', 'updatedAt', 'closedAt', 'expiresAt', 'removedAt'])
-    .select(jsonObjectFrom(viewerApplication).as('application'))
+    .select(viewerApplication.as('application'))
     .where('offers.id', '=', offerId)
     .executeTakeFirstOrThrow(() => createNotFoundError('offer', offerId));
   const matchOffer = createRequirementMatcher(context, viewer);

@@ -1,7 +1,6 @@
-import type { Currency } from '@fach/domain/offers/money';
 import type { OfferStatus, OfferType } from '@fach/domain/offers/offer-schemas';
-import type { Pay, PayBasis } from '@fach/domain/offers/pay';
-import type { Accommodation, ContractForm, WorkConditions } from '@fach/domain/offers/work-conditions';
+import type { Pay } from '@fach/domain/offers/pay';
+import type { Accommodation, WorkConditions } from '@fach/domain/offers/work-conditions';
 import type { LanguageSkill } from '@fach/domain/qualifications/languages';
 import type { GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../../database/column-types.ts';
@@ -17,17 +16,10 @@ export interface OfferTables {
     requirements: string;
     region: string;
     city: string;
-    /** `normalizeSearchText(city)`. */
-    cityKey: string;
     localityId: number | null;
     pay: Pay | null;
     payText: string | null;
-    /** `getMaxHourlyPay(pay, workConditions.weeklyHours)`. */
-    maxHourlyPay: number | null;
-    payCurrency: GeneratedAlways<Currency | null>;
-    payBasis: GeneratedAlways<PayBasis | null>;
     workConditions: WorkConditions;
-    contractForm: GeneratedAlways<ContractForm | null>;
     accommodation: GeneratedAlways<Accommodation | null>;
     requiredQualifications: string[];
     requiredLanguages: LanguageSkill[];

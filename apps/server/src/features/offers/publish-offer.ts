@@ -6,9 +6,9 @@ import { consumeRateLimit, type RateLimit } from '../../http/rate-limits.ts';
 import { trackEvent } from '../accounts/track-event.ts';
 import { requireCompanyProfile } from '../companies/require-company-profile.ts';
 import { enqueueAlertMatching } from '../job-alerts/job-alert-tasks.ts';
+import { resolveLocality } from '../localities/resolve-locality.ts';
 import { indexOffer } from '../offer-search/index-offers.ts';
 import { requireOwnOffer } from './offer-queries.ts';
-import { toOfferColumns } from './to-offer-columns.ts';
 
 const OFFER_LIMIT: RateLimit = { name: 'offers_per_day', maxCount: 100, window: { days: 1 } };
 
@@ -19,11 +19,12 @@ export async function publishOffer(dependencies: Dependencies, companyId: string
 
   const isCreated = await dependencies.database.transaction().execute(async (transaction) => {
     await requireCompanyProfile(transaction, companyId);
-    const columns = await toOfferColumns(transaction, input);
+    const localityId = await resolveLocality(transaction, input);
     const insertedOffer = await transaction
       .insertInto('offers')
       .values({
-        ...columns,
+        ...input,
+        localityId,
         id,
         companyId,
         status: 'open',

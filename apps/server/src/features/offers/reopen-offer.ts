@@ -2,6 +2,7 @@ import { addDuration } from '@fach/domain/dates/durations';
 import { getOfferExpiry } from '@fach/domain/offers/offer-expiry';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueAlertMatching } from '../job-alerts/job-alert-tasks.ts';
+import { indexOffer } from '../offer-search/index-offers.ts';
 import { lockOwnOffer } from './offer-queries.ts';
 
 // A younger offer keeps its publishedAt, so that closing and reopening does not move it up the list.
@@ -33,6 +34,7 @@ export async function reopenOffer(
       })
       .where('id', '=', offerId)
       .execute();
+    await indexOffer(transaction, offerId);
     await enqueueAlertMatching(transaction, offerId);
   });
 }

@@ -13,8 +13,6 @@ export interface ProfileTables {
     skills: Generated<string[]>;
     region: string | null;
     city: string | null;
-    /** `normalizeSearchText(city)`. */
-    cityKey: string | null;
     localityId: number | null;
     availability: Availability | null;
     availableFrom: string | null;
@@ -26,19 +24,5 @@ export interface ProfileTables {
     /** Whether `getMissingProfileFields` returned no field at the last update. */
     isComplete: Generated<boolean>;
     createdAt: Timestamp;
-  };
-  /** What candidate search filters by, copied by `indexCandidates` from each complete and visible profile. */
-  candidateListings: {
-    userId: string;
-    /** A profile has one row for each value of `getListingTerm` that can find it. */
-    term: string;
-    createdAt: Timestamp;
-    region: string;
-    cityKey: string;
-    localityId: number | null;
-    languageCodes: string[];
-    workCountries: Country[];
-    /** Includes the expired qualifications. */
-    qualificationCodes: string[];
   };
 }

@@ -1,10 +1,9 @@
 import { getToday } from '@fach/domain/dates/dates';
 import { getMissingProfileFields } from '@fach/domain/profiles/profile-completeness';
 import type { Profile, ProfileUpdate } from '@fach/domain/profiles/profile-schemas';
-import { normalizeSearchText } from '@fach/domain/text/normalize-search-text';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
-import { indexCandidates } from '../candidates/candidate-listings.ts';
+import { indexCandidate } from '../candidates/index-candidate.ts';
 import { resolveLocality } from '../localities/resolve-locality.ts';
 import { parsePhoneNumber } from './parse-phone-number.ts';
 
@@ -48,13 +47,12 @@ export async function updateProfile(
       .set({
         ...update,
         phone: update.phone && parsePhoneNumber(update.phone, 'phone'),
-        cityKey: update.city && normalizeSearchText(update.city),
         localityId: await resolveLocality(transaction, { ...profile, localityId }),
         availableFrom: validateAvailableFrom(profile, storedProfile.availableFrom, today),
         isComplete: getMissingProfileFields(profile).length === 0,
       })
       .where('userId', '=', userId)
       .execute();
-    await indexCandidates(transaction, [userId]);
+    await indexCandidate(transaction, userId);
   });
 }

@@ -1,5 +1,5 @@
 import type { Database } from '../../database/database.ts';
-import { indexCandidates } from '../candidates/candidate-listings.ts';
+import { indexCandidate } from '../candidates/index-candidate.ts';
 import { lockProfile } from '../profiles/lock-profile.ts';
 
 export async function deleteQualification(database: Database, userId: string, code: string): Promise<void> {
@@ -7,6 +7,6 @@ export async function deleteQualification(database: Database, userId: string, co
     // Locking the profile first, as saveQualification does, prevents a deadlock between the two.
     await lockProfile(transaction, userId);
     await transaction.deleteFrom('qualifications').where('userId', '=', userId).where('code', '=', code).execute();
-    await indexCandidates(transaction, [userId]);
+    await indexCandidate(transaction, userId);
   });
 }

@@ -11,25 +11,17 @@ export function listAcceptedCodes(requiredCode: string): string[] {
   );
 }
 
-function holdsAnyValidQualification(codes: string[], today: string): RawBuilder<boolean> {
+/** Lists the codes whose holder has `requiredCode` as met. */
+export function listCoveringCodes(requiredCode: string): string[] {
+  return CODES.filter((code) => coversQualification(code, requiredCode));
+}
+
+/** Whether a tradesperson holds one of `codes`. The enclosing query must select from `tradespersonProfiles`. */
+export function holdsValidQualification(codes: string[], today: string): RawBuilder<boolean> {
   return sql`exists (
     select from qualifications
     where user_id = tradesperson_profiles.user_id
       and code = any(${codes})
       and (valid_until is null or valid_until >= ${today})
   )`;
-}
-
-/**
- * Whether `requiredCode` is met or comparable for a tradesperson.
- * The enclosing query must select from `tradespersonProfiles`.
- */
-export function matchesQualificationFilter(requiredCode: string, today: string): RawBuilder<boolean> {
-  return holdsAnyValidQualification(listAcceptedCodes(requiredCode), today);
-}
-
-/** Selects the status of `requiredCode` for a tradesperson who passes `matchesQualificationFilter`. */
-export function selectQualificationStatus(requiredCode: string, today: string): RawBuilder<'met' | 'comparable'> {
-  const coveringCodes = CODES.filter((code) => coversQualification(code, requiredCode));
-  return sql`case when ${holdsAnyValidQualification(coveringCodes, today)} then 'met' else 'comparable' end`;
 }

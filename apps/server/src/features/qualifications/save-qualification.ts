@@ -1,7 +1,7 @@
 import { MAX_QUALIFICATION_COUNT, type Qualification } from '@fach/domain/qualifications/qualification-schemas';
 import type { Database } from '../../database/database.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
-import { indexCandidates } from '../candidates/candidate-listings.ts';
+import { indexCandidate } from '../candidates/index-candidate.ts';
 import { lockProfile } from '../profiles/lock-profile.ts';
 import { listQualifications } from './qualification-queries.ts';
 
@@ -36,7 +36,7 @@ export async function saveQualification(
         limit: MAX_QUALIFICATION_COUNT,
       });
     }
-    await indexCandidates(transaction, [userId]);
+    await indexCandidate(transaction, userId);
   });
   return qualification;
 }

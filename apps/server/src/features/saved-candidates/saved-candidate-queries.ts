@@ -1,27 +1,30 @@
 import type { CandidateListItem } from '@fach/domain/candidates/candidate-schemas';
 import type { Page } from '@fach/domain/pagination/page-schemas';
-import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { QueryContext } from '../../dependencies.ts';
 import { fetchPage } from '../../http/pagination.ts';
-import { selectCandidateSummaries } from '../candidates/candidate-queries.ts';
+import { createCandidateViewer, selectCandidateSummaries } from '../candidates/candidate-queries.ts';
 
 /** Omits the saved candidates whom `companyId` may no longer see. They return when the access does. */
-export function listSavedCandidates(
+export async function listSavedCandidates(
   context: QueryContext,
   companyId: string,
   cursor: string | undefined,
 ): Promise<Page<CandidateListItem>> {
-  const query = selectCandidateSummaries(context, companyId)
+  const query = selectCandidateSummaries(context.database, createCandidateViewer(companyId, context.clock.getNow()))
     .innerJoin('savedCandidates', 'savedCandidates.tradespersonId', 'tradespersonProfiles.userId')
-    .select(['savedCandidates.savedAt', sql.lit(null).as('distanceKm'), sql.lit(null).as('qualificationStatus')])
+    .select('savedCandidates.savedAt')
     .where('savedCandidates.companyId', '=', companyId);
 
-  return fetchPage(query, {
+  const page = await fetchPage(query, {
     cursor,
     sortColumns: ['savedCandidates.savedAt', 'savedCandidates.tradespersonId'],
-    getSortKey: (candidate) => [candidate.savedAt, candidate.id],
+    getSortKey: (row) => [row.savedAt, row.summary.id],
   });
+  return {
+    ...page,
+    items: page.items.map(({ summary }) => ({ ...summary, distanceKm: null, qualificationStatus: null })),
+  };
 }
 
 export async function deleteSavedCandidate(database: Database, companyId: string, candidateId: string): Promise<void> {

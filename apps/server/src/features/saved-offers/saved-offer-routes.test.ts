@@ -20,7 +20,7 @@ async function createSavedOffer() {
 /** Saves `copyCount` copies of `offer` in one statement, which is much faster than publishing them. */
 async function saveOfferCopies(tradesperson, offer, copyCount) {
   const columns = sql`
-    company_id, title, trade, type, description, requirements, region, city, city_key, work_conditions,
+    company_id, title, trade, type, description, requirements, region, city, work_conditions,
     required_qualifications, required_languages, status, created_at, updated_at, published_at, expires_at
   `;
   await sql`
