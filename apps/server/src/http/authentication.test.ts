@@ -2,6 +2,7 @@ import { fastify } from 'fastify';
 import { expect, it } from 'vitest';
 import { createUser } from '../../test/factories/account-factories.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { createServer } from '../create-server.ts';
 import { signSessionToken } from '../features/sign-in/session-token.ts';
 import { registerAuthentication } from './authentication.ts';
 
@@ -34,6 +35,22 @@ it('returns 401 after sign-out', async () => {
   await client.delete('/auth/sessions/current');
 
   expect((await client.get('/me')).status).toBe(401);
+});
+
+it('gives each of several simultaneous requests its own session', async () => {
+  const users = [await createUser(server), await createUser(server), await createUser(server)];
+  await users[1].client.delete('/auth/sessions/current');
+  await using httpServer = createServer(server.dependencies);
+
+  const responses = await Promise.all(
+    users.map(({ token }) => httpServer.inject({ url: '/me', headers: { authorization: `Bearer ${token}` } })),
+  );
+
+  expect(responses.map((response) => response.json())).toMatchObject([
+    { id: users[0].id },
+    { code: 'unauthenticated' },
+    { id: users[2].id },
+  ]);
 });
 
 it.each([

@@ -1,7 +1,7 @@
 import type { Role } from '@fach/domain/accounts/account-schemas';
 import type { FastifyRequest } from 'fastify';
 import type { Dependencies } from '../dependencies.ts';
-import { findSessionUser, type SessionUser } from '../features/sign-in/session-queries.ts';
+import { createSessionUserLoader, type SessionUser } from '../features/sign-in/session-queries.ts';
 import { createSessionTokenVerifier } from '../features/sign-in/session-token.ts';
 import { ApiError } from './api-error.ts';
 import type { ApiServer } from './api-server.ts';
@@ -27,11 +27,12 @@ declare module 'fastify' {
 
 export function registerAuthentication(server: ApiServer, dependencies: Dependencies): void {
   const verifySessionToken = createSessionTokenVerifier(dependencies.config.APP_SECRET);
+  const sessionUserLoader = createSessionUserLoader(dependencies);
 
   async function authenticateUser(authorization = ''): Promise<SessionUser> {
     const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
     const sessionId = token && verifySessionToken(token);
-    const user = sessionId && (await findSessionUser(dependencies, sessionId));
+    const user = sessionId && (await sessionUserLoader.load(sessionId));
     if (!user) {
       throw new ApiError('unauthenticated', 'the bearer token is missing, invalid, expired or revoked');
     }

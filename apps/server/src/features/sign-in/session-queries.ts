@@ -1,11 +1,14 @@
 import type { Role } from '@fach/domain/accounts/account-schemas';
 import type { Locale } from '@fach/domain/locales/locales';
 import type { Credentials } from '@fach/domain/qualifications/requirement-match';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { prepareQuery } from '../../database/prepare-query.ts';
 import type { QueryContext } from '../../dependencies.ts';
 import { selectCredentials } from '../qualifications/qualification-queries.ts';
+
+const MAX_BATCH_SIZE = 20;
 
 export interface SessionUser {
   id: string;
@@ -17,19 +20,31 @@ export interface SessionUser {
   credentials: Credentials | null;
 }
 
-const fetchSessionUsers = prepareQuery(({ database }, { sessionId, now }: { sessionId: string; now: string }) =>
-  database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'sessions.id as sessionId', 'users.role', 'users.locale', 'users.suspendedAt'])
-    .select(selectCredentials(sql.ref('users.id')).as('credentials'))
-    .where('sessions.id', '=', sessionId)
-    .where('sessions.expiresAt', '>', now),
+const fetchSessionUsers = prepareQuery(
+  ({ database }, { sessionIds, now }: { sessionIds: readonly string[]; now: string }) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['users.id', 'sessions.id as sessionId', 'users.role', 'users.locale', 'users.suspendedAt'])
+      .select(selectCredentials(sql.ref('users.id')).as('credentials'))
+      .where(sql<boolean>`sessions.id = any((select ${sessionIds}::uuid[])::uuid[])`)
+      .where('sessions.expiresAt', '>', now),
 );
 
-export async function findSessionUser(context: QueryContext, sessionId: string): Promise<SessionUser | undefined> {
-  const [user] = await fetchSessionUsers(context, { sessionId, now: context.clock.getNow().toISOString() });
-  return user;
+/**
+ * The requests that arrive in one iteration of the event loop share one query. Nothing is cached, and the query starts
+ * after each of them has arrived, so it sees every earlier revocation.
+ */
+export function createSessionUserLoader(context: QueryContext): DataLoader<string, SessionUser | undefined> {
+  async function findSessionUsers(sessionIds: readonly string[]): Promise<(SessionUser | undefined)[]> {
+    const users = await fetchSessionUsers(context, { sessionIds, now: context.clock.getNow().toISOString() });
+    return sessionIds.map((sessionId) => users.find((user) => user.sessionId === sessionId));
+  }
+  return new DataLoader(findSessionUsers, {
+    cache: false,
+    batchScheduleFn: setImmediate,
+    maxBatchSize: MAX_BATCH_SIZE,
+  });
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {

@@ -15,7 +15,8 @@ export function signSessionToken(appSecret: string, sessionId: string): string {
 
 /** The verifier returns the token's session id, or `undefined` for an invalid token. */
 export function createSessionTokenVerifier(appSecret: string): (token: string) => string | undefined {
-  const verifyToken = createVerifier({ key: deriveKey(appSecret, KEY_PURPOSE), algorithms: ['HS256'] });
+  // The cache holds only whether a signature is valid, which never changes.
+  const verifyToken = createVerifier({ key: deriveKey(appSecret, KEY_PURPOSE), algorithms: ['HS256'], cache: true });
   return (token) => {
     try {
       return (verifyToken(token) as SessionClaims).sid;
