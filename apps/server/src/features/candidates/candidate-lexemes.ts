@@ -16,7 +16,6 @@ export interface SearchableCandidate extends Pick<
 export function listCandidateLexemes(candidate: SearchableCandidate): string[] {
   const { city, availability } = candidate;
   return toAttributeLexemes({
-    trade: candidate.trades,
     region: candidate.region,
     city: city && normalizeSearchText(city),
     availability: availability === 'available_from' ? [availability, 'available_now'] : availability,
@@ -26,11 +25,10 @@ export function listCandidateLexemes(candidate: SearchableCandidate): string[] {
   });
 }
 
-/** Lists the `tsquery` conditions of every filter but the radius. */
+/** Lists the `tsquery` conditions of every filter but the trade and the radius. */
 export function listCandidateConditions(filters: CandidateFilters): string[] {
-  const { trade, region, city, availability, qualification, language, workCountry } = filters;
+  const { region, city, availability, qualification, language, workCountry } = filters;
   return toAttributeConditions({
-    trade,
     region,
     city: city ? normalizeSearchText(city) : undefined,
     availability,

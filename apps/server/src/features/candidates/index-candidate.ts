@@ -22,9 +22,8 @@ export function selectListedCandidates(
 }
 
 export function buildCandidateListing(candidate: ListedCandidate): Tables['candidateListings'] {
-  const { id, listedAt, latitude, longitude, isVisible } = candidate;
   const lexemes = listCandidateLexemes(candidate);
-  return { ...buildListing('candidateListings', { id, listedAt, latitude, longitude }, lexemes), isVisible };
+  return { ...buildListing('candidateListings', candidate, lexemes), isVisible: candidate.isVisible };
 }
 
 /**

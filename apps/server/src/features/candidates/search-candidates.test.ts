@@ -61,6 +61,16 @@ it.each([50, 100])('filters by a radius of %i km across a border, and returns di
   expect(candidates).toMatchObject([{ city: 'Schwedt', distanceKm: 45 }]);
 });
 
+it('combines a radius with any one of a candidate’s trades', async () => {
+  await createCandidate(server, { region: 'PL-32', city: 'Szczecin', trades: ['welder'] });
+  await createCandidate(server, { region: 'PL-22', city: 'Gdańsk', trades: ['roofer'] });
+  await createCandidate(server, { region: 'DE-BB', city: 'Schwedt', trades: ['welder', 'roofer'] });
+
+  const candidates = await searchCandidates(`trade=roofer&localityId=${SZCZECIN_ID}&radiusKm=50`);
+
+  expect(candidates).toMatchObject([{ city: 'Schwedt' }]);
+});
+
 it.each([0, 10, 25])('finds only the locality itself within %i km', async (radiusKm) => {
   await createCandidate(server, { region: 'PL-32', city: 'Szczecin' });
   await createCandidate(server, { region: 'DE-BB', city: 'Schwedt' });

@@ -58,9 +58,10 @@ export async function searchCandidates(
   companyId: string,
   query: CandidateSearchQuery,
 ): Promise<Page<CandidateListItem>> {
-  const { availability, localityId, qualification } = query;
+  const { trade, availability, localityId, qualification } = query;
+  const listingQuery = { ...query, trades: trade ? [trade] : [], conditions: listCandidateConditions(query) };
   const rows = await fetchMatchingCandidates(context, {
-    ...(await buildListingSearch(context.database, 'candidateListings', query, listCandidateConditions(query))),
+    ...(await buildListingSearch(context.database, 'candidateListings', listingQuery)),
     ...createCandidateViewer(companyId, context.clock.getNow()),
     availability,
     localityId,

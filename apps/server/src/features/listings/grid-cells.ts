@@ -30,3 +30,8 @@ export function listContainingCells(position: Coordinates): string[] {
 export function listOverlappingCells(circle: Circle): string[] {
   return listCellsOfGrid(circle, CELL_SIZES_KM.findLast((sizeKm) => sizeKm >= circle.radiusKm) ?? CELL_SIZES_KM[0]);
 }
+
+/** Most searches are for one trade nearby. A lexeme for both has far fewer index entries than either has alone. */
+export function toTradeCells(trade: string, cells: string[]): string[] {
+  return cells.map((cell) => `${trade}:${cell}`);
+}

@@ -3,13 +3,19 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { decodePageStart, type PageStart } from '../../http/pagination.ts';
 import { requireLocality } from '../localities/locality-queries.ts';
-import { type Circle, listOverlappingCells } from './grid-cells.ts';
-import { joinConditions, toAttributeConditions, UNIVERSAL_LEXEME } from './lexemes.ts';
+import type { Circle } from './grid-cells.ts';
+import { toAttributeConditions, UNIVERSAL_LEXEME } from './lexemes.ts';
+import { listIndexQueries } from './list-index-queries.ts';
 import type { ListingTable } from './listing-tables.ts';
 import { listTimeWindows } from './time-windows.ts';
 
-/** A circle up to this radius usually holds fewer listings than any other filter matches. */
-const MAX_SELECTIVE_RADIUS_KM = 50;
+interface ListingQuery extends RadiusFilter {
+  cursor?: string;
+  /** A listing must have one of them, unless the list is empty. */
+  trades: string[];
+  /** The `tsquery` conditions of the other filters. */
+  conditions: string[];
+}
 
 /** The parameters of `selectMatchingIds`. Each query is the text form of a `tsquery`. */
 export interface ListingSearch extends PageStart, Partial<Circle> {
@@ -34,25 +40,10 @@ async function findNewestTimestamp(database: Database, table: ListingTable): Pro
   return listedAt;
 }
 
-/**
- * GIN tests separate queries in order, and stops at the first that a listing fails. The cost of a test grows with the
- * query's lexeme count, so the cheap or selective conditions come first.
- */
-function groupIntoQueries(conditions: string[], circle: Circle | undefined): string[] {
-  const { simple = [], compound = [] } = Object.groupBy(conditions, (condition) =>
-    /[|&]/.test(condition) ? 'compound' : 'simple',
-  );
-  const cells = toAttributeConditions({ cell: circle && listOverlappingCells(circle) });
-  const isCircleSelective = circle && circle.radiusKm <= MAX_SELECTIVE_RADIUS_KM;
-  const groups = isCircleSelective ? [cells, simple, compound] : [simple, compound, cells];
-  return groups.filter((group) => group.length > 0).map(joinConditions);
-}
-
 export async function buildListingSearch(
   database: Database,
   table: ListingTable,
-  query: RadiusFilter & { cursor?: string },
-  conditions: string[],
+  query: ListingQuery,
 ): Promise<ListingSearch> {
   const pageStart = decodePageStart(query.cursor);
   const [circle, timestamp] = await Promise.all([
@@ -61,6 +52,7 @@ export async function buildListingSearch(
   ]);
   const windows = timestamp === null ? [] : listTimeWindows(table, timestamp);
   const windowQueries = windows.flatMap((period) => toAttributeConditions({ period }));
-  const [firstQuery = UNIVERSAL_LEXEME, secondQuery, thirdQuery] = groupIntoQueries(conditions, circle);
+  const indexQueries = listIndexQueries(query.trades, circle, query.conditions);
+  const [firstQuery = UNIVERSAL_LEXEME, secondQuery, thirdQuery] = indexQueries;
   return { ...pageStart, ...circle, windowQueries, firstQuery, secondQuery, thirdQuery };
 }

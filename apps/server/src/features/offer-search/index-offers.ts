@@ -19,10 +19,10 @@ interface IndexedOffer extends SearchableOffer, Pick<Listing, 'id' | 'latitude' 
 }
 
 export function buildOfferListing(offer: IndexedOffer): Tables['offerListings'] {
-  const { id, publishedAt: listedAt, latitude, longitude } = offer;
+  const source = { ...offer, listedAt: offer.publishedAt, trades: [offer.trade] };
   const maxHourlyPay = getMaxHourlyPay(offer.pay, offer.workConditions.weeklyHours);
   const lexemes = listOfferLexemes(offer, maxHourlyPay);
-  return { ...buildListing('offerListings', { id, listedAt, latitude, longitude }, lexemes), maxHourlyPay };
+  return { ...buildListing('offerListings', source, lexemes), maxHourlyPay };
 }
 
 function selectOffersForUpdate(transaction: Database): SelectQueryBuilder<Tables, 'offers', IndexedOffer> {

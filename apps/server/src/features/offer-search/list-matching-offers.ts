@@ -27,9 +27,10 @@ const fetchMatchingOffers = prepareQuery((context, search: SearchParameters) => 
 export async function listMatchingOffers(
   context: SqlContext,
   viewerId: string | undefined,
-  query: OfferSearchQuery,
+  { trade: trades = [], ...query }: OfferSearchQuery,
 ): Promise<OfferSummaryRow[]> {
   const { localityId, minHourlyPay } = query;
-  const search = await buildListingSearch(context.database, 'offerListings', query, listOfferConditions(query));
+  const conditions = listOfferConditions(query);
+  const search = await buildListingSearch(context.database, 'offerListings', { ...query, trades, conditions });
   return fetchMatchingOffers(context, { ...search, viewerId, localityId, minHourlyPay });
 }

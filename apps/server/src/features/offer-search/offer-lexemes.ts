@@ -52,7 +52,6 @@ export function listOfferLexemes(offer: SearchableOffer, maxHourlyPay: number | 
   const { pay, workConditions } = offer;
   const words = splitIntoWords([offer.title, offer.companyName, offer.description, offer.requirements].join(' '));
   const attributeLexemes = toAttributeLexemes({
-    trade: offer.trade,
     country: getRegionCountry(offer.region),
     region: offer.region,
     city: normalizeSearchText(offer.city),

@@ -40,6 +40,16 @@ it('finds an offer across a country border, with its distance', async () => {
   expect(offers).toMatchObject([{ city: 'Schwedt', distanceKm: 45 }]);
 });
 
+it.each([{ trade: ['roofer'] }, { trade: ['painter', 'roofer'] }])('combines a radius with %j', async (filters) => {
+  await createOffer(server, { trade: 'welder', region: 'PL-32', city: 'Szczecin' });
+  await createOffer(server, { trade: 'roofer', region: 'PL-22', city: 'Gdańsk' });
+  await createOffer(server, { trade: 'roofer', region: 'DE-BB', city: 'Schwedt' });
+
+  const offers = await searchOffers({ ...filters, localityId: LOCALITY_IDS.szczecin, radiusKm: 100 });
+
+  expect(offers).toMatchObject([{ city: 'Schwedt' }]);
+});
+
 it('finds the offers of the locality itself with a radius of 0', async () => {
   await createOffer(server, { region: 'PL-22', city: 'Gdańsk' });
 
