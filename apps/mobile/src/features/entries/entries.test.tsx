@@ -112,3 +112,16 @@ it('keeps another screen open when a deletion completes after the user has left 
   await waitForMutations(services);
   expect(screen.getByLabelText('Job title')).toBeVisible();
 });
+
+it('asks before discarding unsaved changes after a deletion has failed', async () => {
+  const { device } = await openStoredEducation();
+  await fillField('Qualification', 'Hull fitter');
+  device.waitBeforeRequest = () => Promise.reject(new TypeError('Network request failed'));
+  await pressButton('Delete');
+  await screen.findByText(/No connection to the server/);
+  device.dialogs.requestConfirmation.mockClear();
+
+  await navigateBack();
+
+  expect(device.dialogs.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({ confirmLabel: 'Discard' }));
+});

@@ -1,7 +1,7 @@
 import { useNavigation, useRouter } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../api/use-show-error.ts';
 import type { Confirmation } from '../../ports/dialogs.ts';
@@ -38,6 +38,7 @@ export function FormDeleteButton<Input extends FieldValues, Output>({
     });
     if (!isConfirmed) return;
 
+    const storedValues = form.formState.defaultValues as DefaultValues<Input>;
     // Marks the input as unchanged, so that closing the screen does not ask a second question.
     form.reset(form.getValues());
     try {
@@ -45,6 +46,8 @@ export function FormDeleteButton<Input extends FieldValues, Output>({
       // The user may have left the screen during the request.
       if (navigation.isFocused()) router.back();
     } catch (error) {
+      // The record still exists, so its unsaved changes count again.
+      form.reset(storedValues, { keepValues: true });
       showError(error);
     }
   }
