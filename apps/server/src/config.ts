@@ -4,7 +4,12 @@ const commaSeparatedListSchema = z.string().transform((text) => text.split(',').
 const emailListSchema = commaSeparatedListSchema.pipe(z.array(z.email().toLowerCase()));
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
-export const databaseConfigSchema = z.object({ DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }) });
+// These parameters would override the pool's settings, and `parseTimestamp` would then return wrong times.
+const databaseUrlSchema = z
+  .url({ protocol: /^postgres(ql)?$/ })
+  .refine((url) => !/[?&](timezone|datestyle)=/i.test(url), 'must not have a timezone or datestyle parameter');
+
+export const databaseConfigSchema = z.object({ DATABASE_URL: databaseUrlSchema });
 
 export const s3ConfigSchema = z.object({
   S3_BUCKET: z.string(),
