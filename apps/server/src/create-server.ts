@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fastify, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.ts';
+import { createSessionUserLoader } from './features/sign-in/session-queries.ts';
 import { registerAdmissionChecks } from './http/admission-checks.ts';
 import { ApiError } from './http/api-error.ts';
 import type { ApiServer } from './http/api-server.ts';
@@ -43,9 +44,10 @@ export function createServer(dependencies: Dependencies): ApiServer {
   });
 
   server.register(async (api: ApiServer) => {
-    registerAdmissionChecks(api, dependencies);
+    const sessionUserLoader = createSessionUserLoader(dependencies);
+    registerAdmissionChecks(api, dependencies, sessionUserLoader);
     registerJsonResponseHook(api);
-    registerAuthentication(api, dependencies);
+    registerAuthentication(api, dependencies, sessionUserLoader);
     await registerOpenApi(api);
     registerRoutes(api, dependencies);
   });

@@ -1,7 +1,29 @@
+import { setImmediate as waitForNextIteration } from 'node:timers/promises';
 import { expect, it } from 'vitest';
+import { createUser } from '../../test/factories/account-factories.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
+import { createServer } from '../create-server.ts';
+import { createConnectionPool, createDatabase } from '../database/database.ts';
 
 const server = await setUpTestServer({ environment: { MIN_APP_VERSION: '1.10.0' } });
+
+/** Sends 20 bursts of 20 requests while every connection of the pool is reserved, and returns their statuses. */
+async function sendBurstsToExhaustedPool(headers) {
+  const pool = createConnectionPool(server.config.DATABASE_URL, { timeoutSeconds: 0 });
+  await using database = createDatabase(pool);
+  const dependencies = { ...server.dependencies, database, countWaitingQueries: () => pool.stats.waiting };
+  await using httpServer = createServer(dependencies);
+  await httpServer.ready();
+  const connections = await Promise.all(Array.from({ length: pool.options.max }, () => pool.reserve()));
+
+  const responses = [];
+  for (let burstIndex = 0; burstIndex < 20; burstIndex++) {
+    responses.push(...Array.from({ length: 20 }, async () => httpServer.inject({ url: '/offers', headers })));
+    await waitForNextIteration();
+  }
+  connections.forEach((connection) => connection.release());
+  return (await Promise.all(responses)).map((response) => response.statusCode);
+}
 
 it.each([
   ['1.9.5', 426],
@@ -28,4 +50,16 @@ it.each(['/health/live', '/health/ready'])('answers %s while the connection queu
   server.dependencies.countWaitingQueries = () => 200;
 
   expect((await server.createClient().get(path)).status).toBe(200);
+});
+
+it('sheds bursts of unauthenticated requests', async () => {
+  expect(new Set(await sendBurstsToExhaustedPool({}))).toEqual(new Set([200, 503]));
+});
+
+it('sheds bursts of signed-in requests, which share their session queries', async () => {
+  const { token } = await createUser(server);
+
+  const statuses = await sendBurstsToExhaustedPool({ authorization: `Bearer ${token}` });
+
+  expect(new Set(statuses)).toEqual(new Set([200, 503]));
 });

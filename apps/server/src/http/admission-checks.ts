@@ -1,25 +1,26 @@
 import type { FastifyRequest } from 'fastify';
+import type { Config } from '../config.ts';
 import type { Dependencies } from '../dependencies.ts';
+import type { SessionUserLoader } from '../features/sign-in/session-queries.ts';
 import { ApiError } from './api-error.ts';
 import type { ApiServer } from './api-server.ts';
 
-const MAX_WAITING_QUERY_COUNT = 200;
+const MAX_QUEUE_LENGTH = 200;
 
 // Numeric collation compares each part of a version as a number, so 1.10.0 follows 1.9.0.
 const VERSION_COLLATOR = new Intl.Collator('en', { numeric: true });
 
-function findAdmissionError(
-  request: FastifyRequest,
-  { config, countWaitingQueries }: Dependencies,
-): ApiError | undefined {
+function findOverloadError(request: FastifyRequest, queueLength: number): ApiError | undefined {
   // A refused health check would make the load balancer move this load to the other processes.
-  const isHealthCheck = request.routeOptions.url?.startsWith('/health/');
-  const waitingQueryCount = countWaitingQueries();
-  if (waitingQueryCount >= MAX_WAITING_QUERY_COUNT && !isHealthCheck) {
-    return new ApiError('server_overloaded', `${waitingQueryCount} queries are waiting for a connection`, {
-      retryAfterSeconds: 1,
-    });
+  if (queueLength < MAX_QUEUE_LENGTH || request.routeOptions.url?.startsWith('/health/')) {
+    return undefined;
   }
+  return new ApiError('server_overloaded', `${queueLength} queries or session lookups are waiting for the database`, {
+    retryAfterSeconds: 1,
+  });
+}
+
+function findAppVersionError(request: FastifyRequest, config: Config): ApiError | undefined {
   const appVersion = request.headers['x-app-version'];
   if (
     config.MIN_APP_VERSION &&
@@ -32,8 +33,13 @@ function findAdmissionError(
 }
 
 /** Refuses a request before it causes any work, if the server is overloaded or the app is too old. */
-export function registerAdmissionChecks(server: ApiServer, dependencies: Dependencies): void {
+export function registerAdmissionChecks(
+  server: ApiServer,
+  dependencies: Dependencies,
+  sessionUserLoader: SessionUserLoader,
+): void {
   server.addHook('onRequest', (request, _reply, done) => {
-    done(findAdmissionError(request, dependencies));
+    const queueLength = Math.max(dependencies.countWaitingQueries(), sessionUserLoader.countPendingLookups());
+    done(findOverloadError(request, queueLength) ?? findAppVersionError(request, dependencies.config));
   });
 }

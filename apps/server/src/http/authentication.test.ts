@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { createUser } from '../../test/factories/account-factories.ts';
 import { setUpTestServer } from '../../test/set-up-test-server.ts';
 import { createServer } from '../create-server.ts';
+import { createSessionUserLoader } from '../features/sign-in/session-queries.ts';
 import { signSessionToken } from '../features/sign-in/session-token.ts';
 import { registerAuthentication } from './authentication.ts';
 
@@ -10,7 +11,7 @@ const server = await setUpTestServer();
 
 it('refuses to register a route that does not declare its access', () => {
   const httpServer = fastify();
-  registerAuthentication(httpServer, server.dependencies);
+  registerAuthentication(httpServer, server.dependencies, createSessionUserLoader(server.dependencies));
 
   expect(() => httpServer.get('/undeclared', () => 'body')).toThrow('does not declare config.access');
 });

@@ -1,7 +1,7 @@
 import type { Role } from '@fach/domain/accounts/account-schemas';
 import type { FastifyRequest } from 'fastify';
 import type { Dependencies } from '../dependencies.ts';
-import { createSessionUserLoader, type SessionUser } from '../features/sign-in/session-queries.ts';
+import type { SessionUser, SessionUserLoader } from '../features/sign-in/session-queries.ts';
 import { createSessionTokenVerifier } from '../features/sign-in/session-token.ts';
 import { ApiError } from './api-error.ts';
 import type { ApiServer } from './api-server.ts';
@@ -25,14 +25,17 @@ declare module 'fastify' {
   }
 }
 
-export function registerAuthentication(server: ApiServer, dependencies: Dependencies): void {
+export function registerAuthentication(
+  server: ApiServer,
+  dependencies: Dependencies,
+  sessionUserLoader: SessionUserLoader,
+): void {
   const verifySessionToken = createSessionTokenVerifier(dependencies.config.APP_SECRET);
-  const sessionUserLoader = createSessionUserLoader(dependencies);
 
   async function authenticateUser(authorization = ''): Promise<SessionUser> {
     const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
     const sessionId = token && verifySessionToken(token);
-    const user = sessionId && (await sessionUserLoader.load(sessionId));
+    const user = sessionId && (await sessionUserLoader.findSessionUser(sessionId));
     if (!user) {
       throw new ApiError('unauthenticated', 'the bearer token is missing, invalid, expired or revoked');
     }

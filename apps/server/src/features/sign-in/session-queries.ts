@@ -20,6 +20,12 @@ export interface SessionUser {
   credentials: Credentials | null;
 }
 
+export interface SessionUserLoader {
+  findSessionUser: (sessionId: string) => Promise<SessionUser | undefined>;
+  /** The pool counts a whole batch as one query, so load shedding needs this count too. */
+  countPendingLookups: () => number;
+}
+
 const fetchSessionUsers = prepareQuery(
   ({ database }, { sessionIds, now }: { sessionIds: readonly string[]; now: string }) =>
     database
@@ -27,6 +33,7 @@ const fetchSessionUsers = prepareQuery(
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['users.id', 'sessions.id as sessionId', 'users.role', 'users.locale', 'users.suspendedAt'])
       .select(selectCredentials(sql.ref('users.id')).as('credentials'))
+      // The subquery hides the array's length from the planner, so one cached plan serves every batch size.
       .where(sql<boolean>`sessions.id = any((select ${sessionIds}::uuid[])::uuid[])`)
       .where('sessions.expiresAt', '>', now),
 );
@@ -35,16 +42,30 @@ const fetchSessionUsers = prepareQuery(
  * The requests that arrive in one iteration of the event loop share one query. Nothing is cached, and the query starts
  * after each of them has arrived, so it sees every earlier revocation.
  */
-export function createSessionUserLoader(context: QueryContext): DataLoader<string, SessionUser | undefined> {
+export function createSessionUserLoader(context: QueryContext): SessionUserLoader {
+  let pendingLookupCount = 0;
+
   async function findSessionUsers(sessionIds: readonly string[]): Promise<(SessionUser | undefined)[]> {
-    const users = await fetchSessionUsers(context, { sessionIds, now: context.clock.getNow().toISOString() });
-    return sessionIds.map((sessionId) => users.find((user) => user.sessionId === sessionId));
+    try {
+      const users = await fetchSessionUsers(context, { sessionIds, now: context.clock.getNow().toISOString() });
+      return sessionIds.map((sessionId) => users.find((user) => user.sessionId === sessionId));
+    } finally {
+      pendingLookupCount -= sessionIds.length;
+    }
   }
-  return new DataLoader(findSessionUsers, {
+
+  const loader = new DataLoader(findSessionUsers, {
     cache: false,
     batchScheduleFn: setImmediate,
     maxBatchSize: MAX_BATCH_SIZE,
   });
+  return {
+    findSessionUser(sessionId) {
+      pendingLookupCount++;
+      return loader.load(sessionId);
+    },
+    countPendingLookups: () => pendingLookupCount,
+  };
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {
