@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildFilterColumns } from '../../src/features/job-alerts/build-filter-columns.ts';
 import { signSessionToken } from '../../src/features/sign-in/session-token.ts';
 import { COMPANY_PROFILE } from '../factories/company-factories.ts';
 
@@ -41,9 +42,10 @@ export async function insertTradespeople(deployment, tradespersonCount) {
 /** Inserts tradespeople whose job alert matches every offer of `trade` in the region of `OFFER_INPUT`. */
 export async function insertAlertSubscribers(deployment, trade, subscriberCount) {
   const users = await insertTradespeople(deployment, subscriberCount);
+  const { searchQuery } = await buildFilterColumns(deployment.database, { trade: [trade], region: 'PL-22' });
   await sql`
-    insert into job_alerts (id, user_id, active, created_at, filters, filters_hash, trades, regions)
-    select gen_random_uuid(), user_id, true, now(), '{}', '', array[${trade}], '{PL-22}'
+    insert into job_alerts (id, user_id, active, created_at, filters, filters_hash, search_query, trades, regions)
+    select gen_random_uuid(), user_id, true, now(), '{}', '', ${searchQuery}::tsquery, array[${trade}], '{PL-22}'
     from unnest(${users.map((user) => user.id)}::uuid[]) as user_id
   `.execute(deployment.database);
   return users;
