@@ -68,6 +68,18 @@ it('on reopening, notifies only the alerts that have not matched the offer befor
   expect(await listNotifiedAlertIds()).toEqual([earlierAlert.id, laterAlert.id]);
 });
 
+it('keeps the earlier matches of an offer when it records further ones', async () => {
+  await createJobAlert(server);
+  const offer = await createOffer(server);
+  await notifyMatchingAlerts(server.dependencies, offer.id);
+  await createJobAlert(server);
+  await notifyMatchingAlerts(server.dependencies, offer.id);
+
+  await notifyMatchingAlerts(server.dependencies, offer.id);
+
+  expect(await listNotifiedAlertIds()).toHaveLength(2);
+});
+
 it('notifies once when two jobs for one offer run in parallel', async () => {
   const { jobAlert } = await createJobAlert(server);
   const offer = await createOffer(server);
