@@ -11,7 +11,8 @@ import { buildListing } from '../listings/build-listing.ts';
 import type { Listing } from '../listings/listing-tables.ts';
 import { listOfferLexemes, type SearchableOffer } from './offer-lexemes.ts';
 
-const BATCH_SIZE = 100;
+/** An offer of the maximum length takes about 50 ms to index, and a batch must stay within the statement timeout. */
+const BATCH_SIZE = 10;
 
 interface IndexedOffer extends SearchableOffer, Pick<Listing, 'id' | 'latitude' | 'longitude'> {
   status: OfferStatus;

@@ -91,14 +91,23 @@ it('finds an offer of a renamed company by the new name only', async () => {
   expect(await searchOfferIds('odra')).toEqual([]);
 });
 
+it('indexes one batch of offers in the request that renames a company', async () => {
+  const company = await createCompany(server, { name: 'Odra' });
+  await copyOffer(server, await createOffer(server, { company }), Array(24).fill({}));
+
+  await company.client.put('/me/company-profile', { ...COMPANY_PROFILE, name: 'Wisła' });
+
+  expect(await searchOfferIds('wisla')).toHaveLength(10);
+});
+
 it('indexes the further batches of a renamed company in the worker', async () => {
   const company = await createCompany(server, { name: 'Odra' });
-  await copyOffer(server, await createOffer(server, { company }), Array(110).fill({}));
+  await copyOffer(server, await createOffer(server, { company }), Array(24).fill({}));
 
   await company.client.put('/me/company-profile', { ...COMPANY_PROFILE, name: 'Wisła' });
   await server.runJobs();
 
-  expect(await searchOfferIds('wisla')).toHaveLength(111);
+  expect(await searchOfferIds('wisla')).toHaveLength(25);
 });
 
 it('indexes a description that is one word of the maximum length', async () => {
