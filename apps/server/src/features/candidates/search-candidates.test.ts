@@ -154,6 +154,23 @@ it('omits a hidden profile even for the company that it applied to', async () =>
   expect(await searchCandidates('', company)).toEqual([]);
 });
 
+it('omits a hidden applicant whose listing is outdated', async () => {
+  const { company } = await createApplication(server);
+
+  await server.database.updateTable('candidateListings').set({ isVisible: true }).execute();
+
+  expect(await searchCandidates('', company)).toEqual([]);
+});
+
+it('lists a profile that is visible again', async () => {
+  const candidate = await createCandidate(server);
+  await candidate.client.patch('/me/tradesperson-profile', { visibleInSearch: false });
+
+  await candidate.client.patch('/me/tradesperson-profile', { visibleInSearch: true });
+
+  expect(await searchCandidates()).toMatchObject([{ id: candidate.id }]);
+});
+
 it('omits a verifiedCompaniesOnly profile for an unverified company', async () => {
   await createCandidate(server, { verifiedCompaniesOnly: true });
 

@@ -71,6 +71,23 @@ it('omits a closed offer', async () => {
   expect(await searchOfferIds('bridges')).toEqual([]);
 });
 
+it('deletes the listing of a closed offer', async () => {
+  const company = await createCompany(server);
+  const offer = await createOffer(server, { company });
+
+  await company.client.post(`/offers/${offer.id}/close`);
+
+  expect(await server.database.selectFrom('offerListings').select('id').execute()).toEqual([]);
+});
+
+it('omits a closed offer whose listing is outdated', async () => {
+  await createOffer(server, { description: 'Bridges' });
+
+  await server.database.updateTable('offers').set({ status: 'closed', closedAt: server.clock.getNow() }).execute();
+
+  expect(await searchOfferIds('bridges')).toEqual([]);
+});
+
 it('finds a reopened offer by the text that it got while it was closed', async () => {
   const company = await createCompany(server);
   const offer = await createOffer(server, { company, description: 'Bridges', status: 'closed' });

@@ -1,3 +1,4 @@
+import { MAX_AMOUNT } from '@fach/domain/offers/money';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createCompany } from '../../../test/factories/company-factories.ts';
@@ -38,6 +39,19 @@ describe('order and pages', () => {
     await copyAndIndexOffer(server, await createOffer(server), Array(24).fill({}));
 
     expect(new Set(await searchOfferIds(filters)).size).toBe(25);
+  });
+
+  it('lists a republished offer before a full page of other matches', async () => {
+    const company = await createCompany(server);
+    const offer = await createOffer(server, { company });
+    await company.client.post(`/offers/${offer.id}/close`);
+    server.clock.advanceTime({ days: 1 });
+    await copyAndIndexOffer(server, await createOffer(server), Array(20).fill({}));
+    server.clock.advanceTime({ days: 14 });
+
+    await company.client.post(`/offers/${offer.id}/reopen`);
+
+    expect((await searchOfferIds({ type: 'job' }))[0]).toBe(offer.id);
   });
 });
 
@@ -112,6 +126,18 @@ describe('minHourlyPay', () => {
 
     expect(await searchOfferIds({ minHourlyPay: hourlyAmount, currency: 'EUR' })).toEqual([offer.id]);
     expect(await searchOfferIds({ minHourlyPay: hourlyAmount + 1, currency: 'EUR' })).toEqual([]);
+  });
+
+  it.each([
+    [1, 0],
+    [999, 500],
+    [1000, 999],
+    [5000, 1100],
+    [MAX_AMOUNT, MAX_AMOUNT],
+  ])('matches an hourly amount of %i with a minimum of %i', async (minAmount, minHourlyPay) => {
+    const offer = await createOffer(server, { pay: { ...HOURLY_PAY, minAmount, maxAmount: null } });
+
+    expect(await searchOfferIds({ minHourlyPay, currency: 'EUR' })).toEqual([offer.id]);
   });
 
   it.each([
