@@ -11,7 +11,10 @@ interface ExtraConditions {
   liveRow: Expression<unknown>;
 }
 
-/** The planner cannot see a subquery's value, so it chooses the GIN index for every `query`, and reuses that plan. */
+/**
+ * The planner cannot see a subquery's value, so one plan serves every `query`.
+ * It reads the GIN index, unless the table has so few pages that a sequential scan looks cheaper.
+ */
 function matchesQuery(query: string): RawBuilder<boolean> {
   return sql`search_vector @@ (select ${query}::tsquery)`;
 }
@@ -19,7 +22,7 @@ function matchesQuery(query: string): RawBuilder<boolean> {
 function listConditions(search: ListingSearch): Expression<SqlBool>[] {
   const { firstQuery, secondQuery, thirdQuery, latitude, longitude, radiusKm } = search;
   const conditions = [firstQuery, secondQuery, thirdQuery].filter((query) => query !== undefined).map(matchesQuery);
-  if (latitude && longitude) {
+  if (latitude !== undefined && longitude !== undefined) {
     const distanceKm = calculateDistanceKm(
       { latitude, longitude },
       { latitude: sql`latitude`, longitude: sql`longitude` },
@@ -27,6 +30,7 @@ function listConditions(search: ListingSearch): Expression<SqlBool>[] {
     conditions.push(sql<boolean>`${distanceKm} <= ${radiusKm}`);
   }
   if (search.lastId !== undefined) {
+    // `is true` keeps the planner from using the time index, whose range holds every older listing.
     conditions.push(sql<boolean>`(listed_at, id) < (${search.lastTimestamp}, ${search.lastId}) is true`);
   }
   return conditions;

@@ -3,7 +3,10 @@ import type { RadiusFilter } from '@fach/domain/localities/radius-filter';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 const EARTH_RADIUS_KM = sql.lit(6371);
-/** Less than the length of one degree anywhere south of 56° N, so a bounding box contains its whole circle. */
+/**
+ * Less than the length of one degree anywhere south of 56° N, so a bounding box contains its whole circle.
+ * The grid cells of the listings depend on it, so a change needs a migration that rebuilds them.
+ */
 export const MIN_KM_PER_DEGREE = { latitude: 111, longitude: 62 };
 
 type LocalityId = Expression<number | null> | number | null;
