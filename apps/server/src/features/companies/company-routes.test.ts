@@ -1,7 +1,10 @@
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { createUser } from '../../../test/factories/account-factories.ts';
 import { COMPANY_PROFILE, createCompany } from '../../../test/factories/company-factories.ts';
 import { suspendUser, verifyCompany } from '../../../test/factories/moderation-factories.ts';
+import { createOffer } from '../../../test/factories/offer-factories.ts';
+import { countBlockedStatements } from '../../../test/inspect-database.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 const server = await setUpTestServer();
@@ -90,4 +93,21 @@ it('returns 404 for a company that the caller has blocked', async () => {
   await client.put(`/blocks/${company.id}`);
 
   expect((await client.get(`/companies/${company.id}`)).status).toBe(404);
+});
+
+it('returns 404 for a rename during the deletion of the account', async () => {
+  const company = await createCompany(server);
+  await createOffer(server, { company });
+
+  const responsePromises = await server.database.transaction().execute(async (transaction) => {
+    // Blocks the deletion after it has locked the offers, and before it locks the profile.
+    await sql`lock table offer_listings in share mode`.execute(transaction);
+    const deletionPromise = company.client.delete('/me');
+    await expect.poll(() => countBlockedStatements(server.database), { timeout: 10_000 }).toBe(1);
+    const renamePromise = company.client.put('/me/company-profile', { ...COMPANY_PROFILE, name: 'Wisła' });
+    await expect.poll(() => countBlockedStatements(server.database), { timeout: 10_000 }).toBe(2);
+    return [deletionPromise, renamePromise];
+  });
+
+  expect(await Promise.all(responsePromises)).toMatchObject([{ status: 204 }, { status: 404 }]);
 });

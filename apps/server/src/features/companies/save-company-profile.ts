@@ -19,6 +19,8 @@ export async function saveCompanyProfile(
   };
 
   await database.transaction().execute(async (transaction) => {
+    // A rename locks the profile before the offers, and deleteAccount the reverse. Locking the user serializes the two.
+    await transaction.selectFrom('users').select('id').where('id', '=', companyId).forKeyShare().execute();
     await resetVerificationOnChange(transaction, companyId, columns);
     const previousProfile = await transaction
       .selectFrom('companyProfiles')
