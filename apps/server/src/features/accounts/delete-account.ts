@@ -32,6 +32,8 @@ async function closeAndClearOffers(transaction: Database, now: Date, companyId: 
     .selectFrom('offers')
     .select(['id', 'status'])
     .where('companyId', '=', companyId)
+    // `indexCompanyOffers` locks them in the same order, which prevents a deadlock.
+    .orderBy('id')
     .forNoKeyUpdate()
     .execute();
 
