@@ -58,6 +58,7 @@ CREATE TABLE public.candidate_listings (
     search_vector tsvector NOT NULL
 )
 WITH (fillfactor='90');
+ALTER TABLE ONLY public.candidate_listings ALTER COLUMN search_vector SET STATISTICS 0;
 CREATE TABLE public.company_profiles (
     user_id uuid NOT NULL,
     name text NOT NULL,
@@ -239,6 +240,7 @@ CREATE TABLE public.offer_listings (
     search_vector tsvector NOT NULL
 )
 WITH (fillfactor='90');
+ALTER TABLE ONLY public.offer_listings ALTER COLUMN search_vector SET STATISTICS 0;
 ALTER TABLE ONLY public.offer_listings ALTER COLUMN search_vector SET STORAGE EXTERNAL;
 CREATE TABLE public.offers (
     id uuid NOT NULL,
@@ -716,7 +718,7 @@ CREATE INDEX moderation_actions_offer_index ON public.moderation_actions USING b
 CREATE INDEX moderation_actions_user_index ON public.moderation_actions USING btree (user_id, created_at, id);
 CREATE INDEX notifications_created_index ON public.notifications USING btree (created_at);
 CREATE INDEX notifications_email_index ON public.notifications USING btree (created_at, user_id) WHERE is_email_pending;
-CREATE INDEX offer_listings_search_index ON public.offer_listings USING gin (search_vector) WITH (gin_pending_list_limit='256');
+CREATE INDEX offer_listings_search_index ON public.offer_listings USING gin (search_vector) WITH (gin_pending_list_limit='64');
 CREATE INDEX offer_listings_time_index ON public.offer_listings USING btree (listed_at);
 CREATE INDEX offers_company_index ON public.offers USING btree (company_id, published_at, id);
 CREATE INDEX offers_company_status_index ON public.offers USING btree (company_id, status, published_at, id);

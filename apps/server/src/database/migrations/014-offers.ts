@@ -49,13 +49,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       max_hourly_pay integer,
       search_vector tsvector not null
     )
-    -- Free space keeps an edited row on its page, beside the other rows of its time window.
+    -- Free space lets most edited rows stay on their page, beside the other rows of its time window.
     with (fillfactor = 90);
-    -- A search reads only the index of the vectors. With them stored out of line, a page holds more listings.
+    -- A search reads only the vectors' index. Those over 2 kB go out of line, so a page holds more listings.
     alter table offer_listings alter column search_vector set storage external;
+    -- The planner never sees a search's query, so statistics of the vectors would go unused.
+    alter table offer_listings alter column search_vector set statistics 0;
     create index offer_listings_time_index on offer_listings (listed_at);
     -- An offer has hundreds of lexemes, which the pending list inserts in bulk. Every search scans it, so it is short.
     create index offer_listings_search_index on offer_listings using gin (search_vector)
-      with (gin_pending_list_limit = 256);
+      with (gin_pending_list_limit = 64);
   `.execute(database);
 }
