@@ -4,10 +4,10 @@ import { joinConditions, toAttributeConditions } from './lexemes.ts';
 /** A circle up to this radius usually holds fewer listings than any other filter matches. */
 const MAX_SELECTIVE_RADIUS_KM = 50;
 
-/** Returns a query of the conditions that have one lexeme, and then one of the others. Omits an empty query. */
+/** Returns a query of the conditions without alternatives, and then one of the others. Omits an empty query. */
 function groupByCost(conditions: string[]): string[] {
   const { simple, compound } = Object.groupBy(conditions, (condition) =>
-    /[|&]/.test(condition) ? 'compound' : 'simple',
+    condition.includes('|') ? 'compound' : 'simple',
   );
   return [simple, compound].filter((group) => group !== undefined).map(joinConditions);
 }
