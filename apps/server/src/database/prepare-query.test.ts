@@ -17,7 +17,7 @@ it.each([
   [{ value: 1, addend: 5, isNegated: false }, 6],
   [{ value: 1, addend: undefined, isNegated: true }, -1],
 ])('runs with %j after it has run with other parameters', async (parameters, expectedSum) => {
-  const fetchSum = prepareQuery(selectSum);
+  const fetchSum = prepareQuery(selectSum, { literalNames: ['isNegated'] });
   await fetchSum(server.dependencies, { value: 1, addend: undefined, isNegated: false });
 
   expect(await fetchSum(server.dependencies, parameters)).toEqual([{ sum: expectedSum }]);

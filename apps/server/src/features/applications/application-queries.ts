@@ -19,13 +19,16 @@ import {
 
 type ApplicationFilters = Pick<ApplicationQuery, 'status'> & { offerId?: string };
 
-const fetchApplicationRows = prepareQuery((context, parameters: ViewerParameters & ApplicationFilters & PageStart) => {
-  const { offerId, status } = parameters;
-  let query = selectApplicationRows(context, parameters);
-  if (offerId) query = query.where('offerId', '=', offerId);
-  if (status) query = query.where('status', '=', status);
-  return selectPage(query, ['applications.createdAt', 'applications.id'], parameters);
-});
+const fetchApplicationRows = prepareQuery(
+  (context, parameters: ViewerParameters & ApplicationFilters & PageStart) => {
+    const { offerId, status } = parameters;
+    let query = selectApplicationRows(context, parameters);
+    if (offerId) query = query.where('offerId', '=', offerId);
+    if (status) query = query.where('status', '=', status);
+    return selectPage(query, ['applications.createdAt', 'applications.id'], parameters);
+  },
+  { literalNames: ['role'] },
+);
 
 export async function listApplications(
   context: QueryContext,

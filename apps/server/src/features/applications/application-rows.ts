@@ -12,20 +12,14 @@ import { selectCredentials } from '../qualifications/qualification-queries.ts';
 import { isApplicationParty } from './application-access.ts';
 import { selectOfferReference } from './select-offer-reference.ts';
 
-/** The viewer and the time as `prepareQuery` takes them: the SQL differs by role, so the role is a boolean. */
-export interface ViewerParameters {
-  viewerId: string;
-  isCompany: boolean;
+/** The viewer and the time, as the flat parameters that `prepareQuery` takes. The SQL differs by `role`. */
+export interface ViewerParameters extends Viewer {
   now: Date;
   today: string;
 }
 
-export function toViewerParameters(viewer: Viewer, now: Date): ViewerParameters {
-  return { viewerId: viewer.id, isCompany: viewer.role === 'company', now, today: getToday(now) };
-}
-
-export function toViewer({ viewerId, isCompany }: ViewerParameters): Viewer {
-  return { id: viewerId, role: isCompany ? 'company' : 'tradesperson' };
+export function toViewerParameters({ id, role }: Viewer, now: Date): ViewerParameters {
+  return { id, role, now, today: getToday(now) };
 }
 
 /** A summary with the inputs of its `requirementMatch`, so that a page of matches needs no further query. */
@@ -36,10 +30,9 @@ interface ApplicationRow extends Omit<ApplicationSummary, 'requirementMatch'> {
 
 export function selectApplicationRows(
   context: SqlContext,
-  parameters: ViewerParameters,
+  viewer: ViewerParameters,
 ): SelectQueryBuilder<Tables, 'applications', ApplicationRow> {
   const { database } = context;
-  const viewer = toViewer(parameters);
   const tradespersonId = sql.ref<string>('applications.tradespersonId');
   const offerId = sql.ref<string>('applications.offerId');
   const applicantName = database
@@ -64,7 +57,7 @@ export function selectApplicationRows(
       sql.lit(null).as('credentials'),
     ]);
   }
-  const candidates = selectCandidateSummaries(database, { ...parameters, companyId: viewer.id });
+  const candidates = selectCandidateSummaries(database, { ...viewer, companyId: viewer.id });
   const requirements = database
     .selectFrom('offers')
     .select((builder) =>

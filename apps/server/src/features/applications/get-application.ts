@@ -12,36 +12,37 @@ import { canContact, selectOtherPartyId } from './application-access.ts';
 import {
   selectApplicationRows,
   toApplicationSummary,
-  toViewer,
   toViewerParameters,
   type ViewerParameters,
 } from './application-rows.ts';
 
-const fetchApplicationDetails = prepareQuery((context, parameters: ViewerParameters & { applicationId: string }) => {
-  const { database } = context;
-  const viewer = toViewer(parameters);
-  const otherPartyId = selectOtherPartyId(viewer);
-  const contactQuery = database
-    .selectFrom('companyProfiles')
-    .select((builder) =>
-      jsonBuildObject({
-        contactEmail: builder.ref('contactEmail'),
-        contactPhone: builder.ref('contactPhone'),
-      }).as('contact'),
-    )
-    .where('userId', '=', sql.ref<string>('applications.companyId'))
-    .where(canContact(viewer.id, otherPartyId));
-  const localeQuery = database.selectFrom('users').select('locale').where('id', '=', otherPartyId);
+const fetchApplicationDetails = prepareQuery(
+  (context, { applicationId, ...viewer }: ViewerParameters & { applicationId: string }) => {
+    const { database } = context;
+    const otherPartyId = selectOtherPartyId(viewer);
+    const contactQuery = database
+      .selectFrom('companyProfiles')
+      .select((builder) =>
+        jsonBuildObject({
+          contactEmail: builder.ref('contactEmail'),
+          contactPhone: builder.ref('contactPhone'),
+        }).as('contact'),
+      )
+      .where('userId', '=', sql.ref<string>('applications.companyId'))
+      .where(canContact(viewer.id, otherPartyId));
+    const localeQuery = database.selectFrom('users').select('locale').where('id', '=', otherPartyId);
 
-  return selectApplicationRows(context, parameters)
-    .select([
-      'coverNote',
-      contactQuery.as('companyContact'),
-      selectThreadStatus(viewer).as('threadStatus'),
-      localeQuery.$asScalar().$notNull().as('otherPartyLocale'),
-    ])
-    .where('id', '=', parameters.applicationId);
-});
+    return selectApplicationRows(context, viewer)
+      .select([
+        'coverNote',
+        contactQuery.as('companyContact'),
+        selectThreadStatus(viewer).as('threadStatus'),
+        localeQuery.$asScalar().$notNull().as('otherPartyLocale'),
+      ])
+      .where('id', '=', applicationId);
+  },
+  { literalNames: ['role'] },
+);
 
 function listApplicationEvents(database: Database, applicationId: string): Promise<Application['events']> {
   return database

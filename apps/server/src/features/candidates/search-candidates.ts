@@ -35,23 +35,28 @@ function selectLiveCandidate(database: Database, search: SearchParameters): Expr
   return query.clearSelect();
 }
 
-const fetchMatchingCandidates = prepareQuery(({ database }, search: SearchParameters) => {
-  const { localityId, coveringCodes, today } = search;
-  const candidateIds = selectMatchingIds('candidateListings', search, {
-    listingCondition: sql`is_visible`,
-    liveRow: selectLiveCandidate(database, search),
-  });
-  const distanceKm: RawBuilder<number | null> =
-    localityId === undefined ? sql.lit(null) : selectDistanceKm(sql.ref('tradespersonProfiles.localityId'), localityId);
-  const qualificationStatus: RawBuilder<CandidateListItem['qualificationStatus']> = coveringCodes
-    ? sql`case when ${holdsValidQualification(coveringCodes, today)} then 'met' else 'comparable' end`
-    : sql.lit(null);
+const fetchMatchingCandidates = prepareQuery(
+  ({ database }, search: SearchParameters) => {
+    const { localityId, coveringCodes, today } = search;
+    const candidateIds = selectMatchingIds('candidateListings', search, {
+      listingCondition: sql`is_visible`,
+      liveRow: selectLiveCandidate(database, search),
+    });
+    const distanceKm: RawBuilder<number | null> =
+      localityId === undefined
+        ? sql.lit(null)
+        : selectDistanceKm(sql.ref('tradespersonProfiles.localityId'), localityId);
+    const qualificationStatus: RawBuilder<CandidateListItem['qualificationStatus']> = coveringCodes
+      ? sql`case when ${holdsValidQualification(coveringCodes, today)} then 'met' else 'comparable' end`
+      : sql.lit(null);
 
-  const candidates = selectCandidateSummaries(database, search)
-    .select(['createdAt', distanceKm.as('distanceKm'), qualificationStatus.as('qualificationStatus')])
-    .where(sql<boolean>`user_id = any(${candidateIds})`);
-  return selectPage(candidates, ['createdAt', 'userId']);
-});
+    const candidates = selectCandidateSummaries(database, search)
+      .select(['createdAt', distanceKm.as('distanceKm'), qualificationStatus.as('qualificationStatus')])
+      .where(sql<boolean>`user_id = any(${candidateIds})`);
+    return selectPage(candidates, ['createdAt', 'userId']);
+  },
+  { literalNames: ['indexQueryCount'] },
+);
 
 export async function searchCandidates(
   context: QueryContext,

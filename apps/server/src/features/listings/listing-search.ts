@@ -4,7 +4,7 @@ import type { Database } from '../../database/database.ts';
 import { decodePageStart, type PageStart } from '../../http/pagination.ts';
 import { requireLocality } from '../localities/locality-queries.ts';
 import type { Circle } from './grid-cells.ts';
-import { toAttributeConditions, UNIVERSAL_LEXEME } from './lexemes.ts';
+import { toAttributeConditions } from './lexemes.ts';
 import { listIndexQueries } from './list-index-queries.ts';
 import type { ListingTable } from './listing-tables.ts';
 import { listTimeWindows } from './time-windows.ts';
@@ -20,9 +20,9 @@ interface ListingQuery extends RadiusFilter {
 /** The parameters of `selectMatchingIds`. Each query is the text form of a `tsquery`. */
 export interface ListingSearch extends PageStart, Partial<Circle> {
   windowQueries: string[];
-  firstQuery: string;
-  secondQuery?: string;
-  thirdQuery?: string;
+  indexQueries: string[];
+  /** The SQL has a condition for each query, so `prepareQuery` must take this as a literal. */
+  indexQueryCount: number;
 }
 
 async function findCircle(database: Database, { localityId, radiusKm }: RadiusFilter): Promise<Circle | undefined> {
@@ -53,6 +53,5 @@ export async function buildListingSearch(
   const windows = timestamp === null ? [] : listTimeWindows(table, timestamp);
   const windowQueries = windows.flatMap((period) => toAttributeConditions({ period }));
   const indexQueries = listIndexQueries(query.trades, circle, query.conditions);
-  const [firstQuery = UNIVERSAL_LEXEME, secondQuery, thirdQuery] = indexQueries;
-  return { ...pageStart, ...circle, windowQueries, firstQuery, secondQuery, thirdQuery };
+  return { ...pageStart, ...circle, windowQueries, indexQueries, indexQueryCount: indexQueries.length };
 }

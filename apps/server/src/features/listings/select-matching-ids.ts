@@ -12,16 +12,16 @@ interface ExtraConditions {
 }
 
 /**
- * The planner cannot see a subquery's value, so one plan serves every `query`.
+ * The planner cannot see a subquery's value, so one plan serves every query.
  * It reads the GIN index, unless the table has so few pages that a sequential scan looks cheaper.
  */
-function matchesQuery(query: string): RawBuilder<boolean> {
-  return sql`search_vector @@ (select ${query}::tsquery)`;
+function matchesQuery(queries: string[], index: number): RawBuilder<boolean> {
+  return sql`search_vector @@ (select (${queries}::text[])[${sql.lit(index + 1)}]::tsquery)`;
 }
 
 function listConditions(search: ListingSearch): Expression<SqlBool>[] {
-  const { firstQuery, secondQuery, thirdQuery, latitude, longitude, radiusKm } = search;
-  const conditions = [firstQuery, secondQuery, thirdQuery].filter((query) => query !== undefined).map(matchesQuery);
+  const { indexQueries, indexQueryCount, latitude, longitude, radiusKm } = search;
+  const conditions = Array.from({ length: indexQueryCount }, (_value, index) => matchesQuery(indexQueries, index));
   if (latitude !== undefined && longitude !== undefined) {
     const distanceKm = calculateDistanceKm(
       { latitude, longitude },

@@ -46,6 +46,17 @@ it('requires the other words of a search that names a trade', async () => {
   expect(await searchOfferIds('spawacz tig')).toEqual([offer.id]);
 });
 
+it('requires each of 15 keywords', async () => {
+  const company = await createCompany(server);
+  const words = Array.from({ length: 15 }, (_value, index) => `x${index}x`);
+  for (const index of words.keys()) {
+    await createOffer(server, { company, description: words.toSpliced(index, 1).join(' ') });
+  }
+  const offer = await createOffer(server, { company, description: words.join(' ') });
+
+  expect(await searchOfferIds(words.join(' '))).toEqual([offer.id]);
+});
+
 it.each(['elder', 'trade', 'region'])(
   '%j matches neither the middle of a word nor an attribute',
   async (searchText) => {

@@ -12,16 +12,22 @@ import { listOfferConditions } from './offer-lexemes.ts';
 
 type SearchParameters = ListingSearch & Pick<OfferSearchQuery, 'localityId' | 'minHourlyPay'> & { viewerId?: string };
 
-const fetchMatchingOffers = prepareQuery((context, search: SearchParameters) => {
-  const { viewerId, localityId, minHourlyPay } = search;
-  const offerIds = selectMatchingIds('offerListings', search, {
-    listingCondition: minHourlyPay === undefined ? undefined : sql`max_hourly_pay >= ${minHourlyPay}`,
-    liveRow: sql`(select from offers where id = listing.id and status = 'open' and ${canViewOffer(viewerId)})`,
-  });
-  const distanceKm = localityId === undefined ? undefined : selectDistanceKm(sql.ref('offers.localityId'), localityId);
-  const offers = selectOfferSummaries(context, viewerId, distanceKm).where(sql<boolean>`offers.id = any(${offerIds})`);
-  return selectPage(offers, ['offers.publishedAt', 'offers.id']);
-});
+const fetchMatchingOffers = prepareQuery(
+  (context, search: SearchParameters) => {
+    const { viewerId, localityId, minHourlyPay } = search;
+    const offerIds = selectMatchingIds('offerListings', search, {
+      listingCondition: minHourlyPay === undefined ? undefined : sql`max_hourly_pay >= ${minHourlyPay}`,
+      liveRow: sql`(select from offers where id = listing.id and status = 'open' and ${canViewOffer(viewerId)})`,
+    });
+    const distanceKm =
+      localityId === undefined ? undefined : selectDistanceKm(sql.ref('offers.localityId'), localityId);
+    const offers = selectOfferSummaries(context, viewerId, distanceKm).where(
+      sql<boolean>`offers.id = any(${offerIds})`,
+    );
+    return selectPage(offers, ['offers.publishedAt', 'offers.id']);
+  },
+  { literalNames: ['indexQueryCount'] },
+);
 
 /** Returns the rows of one page of any query. */
 export async function listMatchingOffers(
