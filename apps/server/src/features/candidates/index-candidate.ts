@@ -9,9 +9,9 @@ type ListedCandidate = SearchableCandidate & Omit<Tables['candidateListings'], '
 export function selectListedCandidates(
   database: Database,
 ): SelectQueryBuilder<Tables, 'tradespersonProfiles', ListedCandidate> {
-  const qualificationCodes = sql<
-    string[]
-  >`array(select code from qualifications where user_id = tradesperson_profiles.user_id)`;
+  const qualificationCodes = sql<string[]>`array(
+    select code from qualifications where user_id = tradesperson_profiles.user_id
+  )`;
   return database
     .selectFrom('tradespersonProfiles')
     .leftJoin('localities', 'localities.id', 'tradespersonProfiles.localityId')

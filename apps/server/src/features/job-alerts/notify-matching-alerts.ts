@@ -66,7 +66,7 @@ async function recordMatches(transaction: Database, offerId: string, matches: Al
 /** The matches and their notifications are committed together, so a repeated job notifies nobody twice. */
 export async function notifyMatchingAlerts({ database, clock }: Dependencies, offerId: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    // Two jobs for one offer could otherwise both find the same matches new.
+    // The lock serializes the jobs of `offerId`, so each one sees the matches that the previous one committed.
     await acquireLock(transaction, `job_alert_matches:${offerId}`);
     const matches = await listNewMatches(transaction, offerId);
     if (matches.length === 0) {

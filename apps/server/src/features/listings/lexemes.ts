@@ -5,7 +5,7 @@ const MAX_LEXEME_LENGTH = 200;
 export const UNIVERSAL_LEXEME = "'#'";
 
 /** `false`, `null` and `undefined` stand for no value. */
-export type AttributeValues = string | number | boolean | (string | number)[] | null | undefined;
+type AttributeValues = string | number | boolean | (string | number)[] | null | undefined;
 
 /** `text` is normalized text or a code, so it contains no quote or backslash to escape. */
 export function toLexeme(text: string): string {

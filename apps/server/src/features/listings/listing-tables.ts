@@ -11,7 +11,7 @@ export interface Listing {
 export interface ListingTables {
   /** One row for each open offer. */
   offerListings: Listing & { maxHourlyPay: number | null };
-  /** One row for each complete profile. A hidden one keeps its row, and so its position among the rows of its time. */
+  /** One row for each complete profile. A hidden profile keeps its row, so the heap stays in `listedAt` order. */
   candidateListings: Listing & { isVisible: boolean };
 }
 

@@ -1,6 +1,6 @@
 import type { ListingTable } from './listing-tables.ts';
 
-const HOUR_MS = 3_600_000;
+const MILLISECONDS_PER_HOUR = 3_600_000;
 
 /** An offer is listed for weeks, and a candidate for years. */
 const PERIOD_LENGTHS_HOURS: Record<ListingTable, number[]> = {
@@ -9,7 +9,7 @@ const PERIOD_LENGTHS_HOURS: Record<ListingTable, number[]> = {
 };
 
 function formatPeriod(timeMs: number, lengthHours: number): string {
-  return `${lengthHours}:${Math.floor(timeMs / (lengthHours * HOUR_MS))}`;
+  return `${lengthHours}:${Math.floor(timeMs / (lengthHours * MILLISECONDS_PER_HOUR))}`;
 }
 
 /** Lists the period of each length that contains `timestamp`. */
@@ -21,7 +21,7 @@ export function listContainingPeriods(table: ListingTable, timestamp: string): s
 export function listTimeWindows(table: ListingTable, timestamp: string): string[][] {
   const timeMs = Date.parse(timestamp);
   return PERIOD_LENGTHS_HOURS[table].map((lengthHours) => [
-    formatPeriod(timeMs - lengthHours * HOUR_MS, lengthHours),
+    formatPeriod(timeMs - lengthHours * MILLISECONDS_PER_HOUR, lengthHours),
     formatPeriod(timeMs, lengthHours),
   ]);
 }

@@ -37,25 +37,19 @@ export function selectDistanceKm(localityId: LocalityId, originLocalityId: Local
   )`;
 }
 
-/** A subquery, without parentheses, that selects the ids of the localities in `circle`. */
-export function selectLocalitiesWithinRadius(circle: Required<RadiusFilter>): RawBuilder<number> {
-  const { localityId, radiusKm } = circle;
-  const latitudeDelta = radiusKm / MIN_KM_PER_DEGREE.latitude;
-  const longitudeDelta = radiusKm / MIN_KM_PER_DEGREE.longitude;
-  return sql`
-    select destination.id
-    from localities as origin, localities as destination
-    where origin.id = ${localityId}
-      and destination.latitude between origin.latitude - ${latitudeDelta} and origin.latitude + ${latitudeDelta}
-      and destination.longitude between origin.longitude - ${longitudeDelta} and origin.longitude + ${longitudeDelta}
-      and ${DISTANCE_KM} <= ${radiusKm}
-  `;
-}
-
 /** The localities in the circle are listed once per statement, so an index on `localityId` can serve the condition. */
 export function isWithinRadius(
   localityId: Expression<number | null>,
-  circle: Required<RadiusFilter>,
+  { localityId: originLocalityId, radiusKm }: Required<RadiusFilter>,
 ): RawBuilder<boolean> {
-  return sql`${localityId} = any(array(${selectLocalitiesWithinRadius(circle)}))`;
+  const latitudeDelta = radiusKm / MIN_KM_PER_DEGREE.latitude;
+  const longitudeDelta = radiusKm / MIN_KM_PER_DEGREE.longitude;
+  return sql`${localityId} = any(array(
+    select destination.id
+    from localities as origin, localities as destination
+    where origin.id = ${originLocalityId}
+      and destination.latitude between origin.latitude - ${latitudeDelta} and origin.latitude + ${latitudeDelta}
+      and destination.longitude between origin.longitude - ${longitudeDelta} and origin.longitude + ${longitudeDelta}
+      and ${DISTANCE_KM} <= ${radiusKm}
+  ))`;
 }

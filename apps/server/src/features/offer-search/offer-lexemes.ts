@@ -23,7 +23,7 @@ export interface SearchableOffer extends OfferInput {
 
 /** Longer words are compared by this many characters. */
 const MAX_PREFIX_LENGTH = 40;
-/** More than an offer has characters. Unicode normalization can multiply those past the 1 MB limit of a `tsvector`. */
+/** Exceeds an offer's character limit, so it truncates only text that NFKD expands. A `tsvector` is limited to 1 MB. */
 const MAX_PREFIX_COUNT = 8000;
 const FIRST_PAY_BAND_START = 1000;
 const PAY_BAND_RATIO = 1.1;
@@ -48,6 +48,7 @@ function listPrefixes(words: string[]): string[] {
   return [...prefixes].slice(0, MAX_PREFIX_COUNT);
 }
 
+/** `buildListing` adds the lexemes of the trade, the position and the time. */
 export function listOfferLexemes(offer: SearchableOffer, maxHourlyPay: number | null): string[] {
   const { pay, workConditions } = offer;
   const words = splitIntoWords([offer.title, offer.companyName, offer.description, offer.requirements].join(' '));
@@ -74,8 +75,8 @@ function toWordLexemes(word: string): string[] {
 }
 
 function toClauseCondition({ trades, wordGroups }: SearchClause): string {
-  const hasWords = joinConditions(wordGroups.map((words) => joinAlternatives(words.flatMap(toWordLexemes))));
-  return joinAlternatives([...toAttributeLexemes({ trade: trades }), hasWords]);
+  const wordsCondition = joinConditions(wordGroups.map((words) => joinAlternatives(words.flatMap(toWordLexemes))));
+  return joinAlternatives([...toAttributeLexemes({ trade: trades }), wordsCondition]);
 }
 
 /** Lists the `tsquery` conditions of every filter but the radius. */
